@@ -3,5 +3,11 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 // expo-sqlite loads SQLite as WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');
+// Public settings are written into the compiled files, so a cached file is good for one set of them only.
+config.cacheVersion = JSON.stringify(
+  Object.entries(process.env)
+    .filter(([name, value]) => name.startsWith('EXPO_PUBLIC_') && name !== 'EXPO_PUBLIC_PROJECT_ROOT' && value)
+    .sort(),
+);
 
 module.exports = config;
