@@ -2,6 +2,5 @@
 import { fileURLToPath } from 'node:url';
 
 process.env.WEB_DIR ||= fileURLToPath(new URL('../dist/web', import.meta.url));
-if (process.argv.length === 2) process.argv.push('local');
 
 await import(new URL('../dist/server/main.mjs', import.meta.url).href);

@@ -19,7 +19,7 @@ export function launch(
 
   return new Promise((resolve, reject) => {
     server.stdout.on('data', (chunk: Buffer) => {
-      const url = /http:\/\/127\.0\.0\.1:\d+/.exec(String(chunk))?.[0];
+      const url = /http:\/\/\S+:\d+/.exec(String(chunk))?.[0];
       if (url) resolve({ url, stop });
     });
     void server.then(({ all, shortMessage }) =>
