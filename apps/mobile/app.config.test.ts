@@ -1,0 +1,39 @@
+import { expect, test } from 'vitest';
+import { expo } from '../../scripts/lib/expo';
+
+/** What Expo would write into the iOS and Android projects. */
+async function nativeConfig(env) {
+  const { stdout } = await expo({ env: { EXPO_NO_DOTENV: '1', ...env } })`expo config --type introspect --json`;
+  const { ios, android } = JSON.parse(stdout)._internal.modResults;
+  const { manifest } = android.manifest;
+  return {
+    ...ios,
+    cleartext: manifest.application[0].$['android:usesCleartextTraffic'],
+    permissions: manifest['uses-permission']
+      .filter(({ $ }) => $['tools:node'] !== 'remove')
+      .map(({ $ }) => $['android:name']),
+  };
+}
+
+test('a build for an HTTPS server refuses plain HTTP and asks for nothing that it does not use', async () => {
+  const config = await nativeConfig({ EXPO_PUBLIC_API_URL: 'https://bets.example.com' });
+
+  expect(config.cleartext).toBe('false');
+  expect(config.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+  expect(config.permissions.sort()).toEqual(['android.permission.INTERNET', 'android.permission.VIBRATE']);
+  expect(config.entitlements).toEqual({});
+  expect(Object.keys(config.infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([
+    'NSLocalNetworkUsageDescription',
+  ]);
+});
+
+test('plain HTTP and Sign in with Apple are switched on by their settings', async () => {
+  const config = await nativeConfig({ EXPO_PUBLIC_API_URL: 'http://127.0.0.1:3000', EXPO_PUBLIC_APPLE_SIGN_IN: '1' });
+
+  expect(config.cleartext).toBe('true');
+  expect(config.entitlements).toEqual({ 'com.apple.developer.applesignin': ['Default'] });
+});
+
+test('an address without its scheme stops the build', async () => {
+  await expect(nativeConfig({ EXPO_PUBLIC_API_URL: 'bets.example.com' })).rejects.toThrow('must be an address');
+});
