@@ -1,0 +1,31 @@
+import { isCurrencyCode } from './numbers/currencies';
+import { dec } from './numbers/decimal';
+import { limitProblem, TEXT_LIMITS, textProblem } from './numbers/limits';
+import type { Account, Unstamped } from './records';
+
+export const tidyText = (text: string): string => text.normalize('NFC').replace(/\s+/g, ' ').trim();
+
+const nameKey = (name: string) =>
+  name
+    .normalize('NFKC')
+    .replace(/[\s\u200b-\u200f]/g, '')
+    .toLowerCase();
+
+/** `others` are the accounts that the name must differ from by more than case or spaces. */
+export function accountNameProblem(name: string, others: readonly Account[] = []): string | null {
+  if (!nameKey(name)) return 'Enter a name';
+  const twin = others.find((other) => nameKey(other.name) === nameKey(name));
+  if (twin) return `You already have ${twin.archived ? 'an archived' : 'an'} account called ${twin.name}`;
+  return textProblem('The name', name, TEXT_LIMITS.accountName);
+}
+
+export function accountProblem(account: Unstamped<Account>): string | null {
+  if (!isCurrencyCode(account.currency)) return 'The currency must be a three-letter code, such as GBP';
+  return accountNameProblem(account.name) ?? limitProblem('commission', dec(account.defaultCommission));
+}
+
+/** Why an account that has bets cannot be changed in this way. */
+export function usedAccountProblem(before: Account, after: Unstamped<Account>): string | null {
+  const fixed = before.kind === after.kind && before.currency === after.currency;
+  return fixed ? null : `${before.name} has bets, so its kind and currency are fixed`;
+}

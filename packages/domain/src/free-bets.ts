@@ -1,0 +1,16 @@
+import { dayProblem } from './days';
+import { dec } from './numbers/decimal';
+import { limitProblem } from './numbers/limits';
+import type { FreeBet, Unstamped } from './records';
+
+export type FreeBetStatus = 'available' | 'used' | 'expired';
+
+/** `usedBetId` is the live bet that links to it, if any. */
+export function freeBetStatus(freeBet: { expiresAt: string; usedBetId: string | null }, now: Date): FreeBetStatus {
+  if (freeBet.usedBetId) return 'used';
+  return Date.parse(freeBet.expiresAt) <= now.getTime() ? 'expired' : 'available';
+}
+
+export function freeBetProblem(freeBet: Unstamped<FreeBet>): string | null {
+  return limitProblem('stake', dec(freeBet.value)) ?? dayProblem(freeBet.expiresAt);
+}

@@ -1,0 +1,85 @@
+import type { Terms } from './bet-types';
+import type { Day } from './days';
+
+/** What every synced record has. Instants are ISO strings in UTC, and decimals are strings. */
+export interface Versioned {
+  id: string;
+  updatedAt: string;
+  deleted: boolean;
+}
+
+/** A record as a form hands it to storage, which stamps it. */
+export type Unstamped<T> = Omit<T, 'updatedAt' | 'deleted'>;
+
+export const ACCOUNT_KINDS = ['bookmaker', 'exchange'] as const;
+export type AccountKind = (typeof ACCOUNT_KINDS)[number];
+
+export interface Account extends Versioned {
+  name: string;
+  kind: AccountKind;
+  currency: string;
+  /** A fraction: "0.02" is 2%. */
+  defaultCommission: string;
+  archived: boolean;
+}
+
+/** Whether it is used or expired follows from the bet that links to it and from the clock, so neither is stored. */
+export interface FreeBet extends Versioned {
+  accountId: string;
+  value: string;
+  expiresAt: string;
+}
+
+export const BET_STATUSES = ['pending', 'settled', 'void'] as const;
+export type BetStatus = (typeof BET_STATUSES)[number];
+
+/** How a bet ended, as the user recorded it. An override is one side's net amount. */
+export interface Settlement {
+  outcome: string | null;
+  settledDay: Day | null;
+  backOverride: string | null;
+  layOverride: string | null;
+}
+
+/** Everything about a bet that the user decides. */
+export type BetEntry = Terms &
+  Settlement & {
+    id: string;
+    backAccountId: string;
+    backCurrency: string;
+    layAccountId: string | null;
+    layCurrency: string | null;
+    event: string;
+    market: string;
+    eventDate: string;
+    /** The event's day where the user was when they set the date. */
+    eventDay: Day;
+    createdAt: string;
+    freeBetId: string | null;
+    notes: string;
+  };
+
+/** What follows from an entry. Each side is in its account's currency, and profits in the back account's. */
+export interface BetAmounts {
+  status: BetStatus;
+  expectedProfit: string;
+  actualProfit: string | null;
+  backAmount: string | null;
+  layAmount: string | null;
+  backCommission: string | null;
+  layCommission: string | null;
+}
+
+export type Bet = BetEntry & BetAmounts & Versioned;
+
+export interface RecordOf {
+  account: Account;
+  bet: Bet;
+  freeBet: FreeBet;
+}
+
+export type Entity = keyof RecordOf;
+/** In the order in which records refer to each other. */
+export const ENTITIES = ['account', 'freeBet', 'bet'] as const satisfies Entity[];
+
+export type EntityRecord = { [E in Entity]: { entity: E; record: RecordOf[E] } }[Entity];
