@@ -24,3 +24,5 @@ export * from './summary/cells';
 export * from './summary/profit';
 export * from './summary/spans';
 export * from './summary/tally';
+export * from './credentials';
+export * from './settings';

@@ -1,0 +1,26 @@
+import { REMINDER_LEAD_HOURS, type Settings } from '@mbt/domain';
+import { z } from 'zod';
+import { currencyCodeSchema, rateSchema, type RatesReply } from './rates';
+
+const MAX_TYPED_RATES_PER_REQUEST = 500;
+
+export const mePatchSchema = z
+  .strictObject({
+    homeCurrency: currencyCodeSchema,
+    defaultCommission: z.string().regex(/^0(\.([01]\d{0,20}|20{0,20}))?$/, 'Use a fraction from 0 to 0.2'),
+    reminderLeadHours: z.literal(REMINDER_LEAD_HOURS),
+    notificationsOn: z.boolean(),
+    typedRates: z.array(rateSchema).max(MAX_TYPED_RATES_PER_REQUEST),
+  })
+  .partial();
+export type MePatch = z.infer<typeof mePatchSchema>;
+
+export interface User extends Settings {
+  id: string;
+  email: string;
+  createdAt: string;
+}
+
+export interface MeReply extends User {
+  typedRates: RatesReply['rates'];
+}

@@ -1,0 +1,28 @@
+export const PASSWORD_MIN_LENGTH = 8;
+export const PASSWORD_MAX_LENGTH = 200;
+const EMAIL_MAX_LENGTH = 254;
+const EMAIL_SHAPE = /^[^\s@,;<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/;
+const CONTROL_CHARACTER = /\p{Cc}/u;
+
+export const ADULTS_ONLY = 'Confirm that you are 18 or over';
+
+export const normaliseEmail = (email: string): string => email.trim().toLowerCase().normalize('NFC');
+
+export function emailProblem(typed: string): string | undefined {
+  const email = normaliseEmail(typed);
+  if (!email) return 'Enter your email address';
+  if (email.length > EMAIL_MAX_LENGTH) return `Use at most ${EMAIL_MAX_LENGTH} characters`;
+  if (!EMAIL_SHAPE.test(email) || CONTROL_CHARACTER.test(email)) return 'Enter an address like name@example.com';
+  return undefined;
+}
+
+export function passwordProblem(password: string): string | undefined {
+  if (!password) return 'Enter your password';
+  return password.length > PASSWORD_MAX_LENGTH ? `Use at most ${PASSWORD_MAX_LENGTH} characters` : undefined;
+}
+
+export function newPasswordProblem(password: string): string | undefined {
+  return password.length < PASSWORD_MIN_LENGTH
+    ? `Use at least ${PASSWORD_MIN_LENGTH} characters`
+    : passwordProblem(password);
+}

@@ -1,0 +1,41 @@
+import type { PlatformSignInRequest } from '@mbt/contracts';
+import { ADULTS_ONLY } from '@mbt/domain';
+import type { Context } from '../context';
+import type { Database } from '../db/tables';
+import { ApiError } from '../http/errors';
+import type { Identity } from './identity-tokens';
+import { createUser } from './users';
+
+async function findUserId(db: Database, { provider, subject }: Identity): Promise<string | undefined> {
+  const row = await db
+    .selectFrom('identities')
+    .select('userId')
+    .where('provider', '=', provider)
+    .where('subject', '=', subject)
+    .executeTakeFirst();
+  return row?.userId;
+}
+
+/** A user is found by the provider's subject alone: a matching email address never opens an existing account. */
+export async function findOrCreatePlatformUser(
+  { db, now }: Context,
+  identity: Identity,
+  { confirmedAdult, homeCurrency }: PlatformSignInRequest,
+): Promise<string> {
+  const known = await findUserId(db, identity);
+  if (known) return known;
+
+  const { provider, subject, verifiedEmail: email } = identity;
+  if (!email) throw new ApiError('invalid_identity_token', 'Share a verified email address to create an account.');
+  if (!confirmedAdult) throw new ApiError('adult_confirmation_required', ADULTS_ONLY);
+
+  const created = await db.transaction().execute(async (tx) => {
+    const userId = await createUser(tx, { email, passwordHash: null, homeCurrency, createdAt: now() });
+    if (userId) await tx.insertInto('identities').values({ provider, subject, userId }).execute();
+    return userId;
+  });
+  // The address may have been taken by a repeat of this same request.
+  const userId = created ?? (await findUserId(db, identity));
+  if (userId) return userId;
+  throw new ApiError('email_taken', 'This email already has an account. Sign in the way you did before.');
+}

@@ -1,0 +1,15 @@
+import type { Command } from 'commander';
+import { readConfig } from '../config';
+import { openContext, type Context } from '../context';
+
+export type Commands = (program: Command) => void;
+
+/** Runs an operator's command against the same database as the server, which may be running. */
+export async function withContext(run: (context: Context) => Promise<void>): Promise<void> {
+  const context = await openContext(readConfig(process.env));
+  try {
+    await run(context);
+  } finally {
+    await context.db.destroy();
+  }
+}

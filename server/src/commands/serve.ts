@@ -1,0 +1,30 @@
+import closeWithGrace from 'close-with-grace';
+import { readConfig, type Config } from '../config';
+import { openContext } from '../context';
+import { startServer } from '../server';
+import type { Commands } from './operator';
+
+async function serve(config: Config): Promise<void> {
+  const server = await startServer(await openContext(config));
+  closeWithGrace({ delay: 10_000 }, async ({ err }) => {
+    if (err) console.error(err.stack);
+    await server.close();
+  });
+  console.log(`Matched Betting Tracker is running at ${server.url}`);
+}
+
+export const serveCommands: Commands = (program) => {
+  program
+    .command('local', { isDefault: true })
+    .description('run on this computer, with test purchases allowed')
+    // HOST is ignored: some shells set it, and test purchases must not reach the network by accident.
+    .option('--host <address>', 'listen here, such as 0.0.0.0 for a phone on the same network', '127.0.0.1')
+    .action(({ host }: { host: string }) =>
+      serve(readConfig({ ...process.env, HOST: host }, { allowTestPurchases: true })),
+    );
+
+  program
+    .command('serve')
+    .description('run a deployment')
+    .action(() => serve(readConfig(process.env)));
+};

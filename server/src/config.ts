@@ -1,0 +1,47 @@
+import { resolve } from 'node:path';
+import envPaths from 'env-paths';
+import { z } from 'zod';
+
+const count = (fallback: number) => z.coerce.number().int().positive().default(fallback);
+const folder = z.string().transform((path) => resolve(path));
+const webAddress = z.url({ protocol: /^https?$/ });
+const commaList = z
+  .string()
+  .transform((text) => text.split(/[\s,]+/).filter(Boolean))
+  .default([]);
+
+/** One entry for each environment variable. docs/server.md describes them. */
+const settingsSchema = z.object({
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: folder.default(envPaths('matched-betting-tracker', { suffix: '' }).data),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'expected an address that starts with postgres://')
+    .optional(),
+  WEB_DIR: folder.optional(),
+  TRUST_PROXY: commaList,
+  CORS_ORIGINS: commaList,
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
+  SIGNING_SECRET: z.string().min(32).optional(),
+  ACCESS_TOKEN_SECONDS: count(900),
+  REQUESTS_PER_MINUTE: count(3000),
+  AUTH_REQUESTS_PER_MINUTE: count(600),
+  SIGN_IN_ATTEMPTS: count(10),
+  HELP_URL: webAddress.optional(),
+  TERMS_URL: webAddress.optional(),
+  APPLE_CLIENT_IDS: commaList,
+  APPLE_KEYS_URL: webAddress.default('https://appleid.apple.com/auth/keys'),
+  GOOGLE_CLIENT_IDS: commaList,
+  GOOGLE_KEYS_URL: webAddress.default('https://www.googleapis.com/oauth2/v3/certs'),
+});
+
+export type Environment = Record<string, string | undefined>;
+export type Config = z.infer<typeof settingsSchema> & { allowTestPurchases: boolean };
+
+export function readConfig(env: Environment, { allowTestPurchases = false } = {}): Config {
+  const nonEmpty = Object.fromEntries(Object.entries(env).filter(([, value]) => value?.trim()));
+  const parsed = settingsSchema.safeParse(nonEmpty);
+  if (!parsed.success) throw new Error(`Check these environment variables:\n${z.prettifyError(parsed.error)}`);
+  return { ...parsed.data, allowTestPurchases };
+}

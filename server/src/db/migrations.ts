@@ -1,0 +1,9 @@
+import { createAuthTables } from '../auth/tables';
+import { createRateTables } from '../rates/tables';
+import type { Database } from './tables';
+
+/** Run in this order, once each. Never rename or edit one that has been released: add another. */
+export const migrations: Record<string, (db: Database) => Promise<void>> = {
+  'create-auth-tables': createAuthTables,
+  'create-rate-tables': createRateTables,
+};

@@ -1,0 +1,45 @@
+import rateLimit from '@fastify/rate-limit';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { Context } from '../context';
+import { ApiError } from './errors';
+
+export const MAX_BODY_BYTES = 4 * 1024 * 1024;
+export const MAX_JSON_DEPTH = 16;
+
+function nestsTooDeeply(json: string): boolean {
+  let depth = 0;
+  let inString = false;
+  for (let index = 0; index < json.length; index++) {
+    const character = json[index];
+    if (character === '\\') index++;
+    else if (character === '"') inString = !inString;
+    else if (inString) continue;
+    else if (character === '}' || character === ']') depth--;
+    else if ((character === '{' || character === '[') && ++depth > MAX_JSON_DEPTH) return true;
+  }
+  return false;
+}
+
+export function acceptShallowJsonOnly(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+    if (!body) return done(null);
+    if (!nestsTooDeeply(body)) return parseJson(request, body, done);
+    done(new ApiError('invalid_request', `The request body nests deeper than ${MAX_JSON_DEPTH} levels.`));
+  });
+}
+
+/** Signed-in requests count against their user, so people who share a network address do not share a limit. */
+export async function limitRequestRate(app: FastifyInstance, { config }: Context): Promise<void> {
+  const isAuth = (request: FastifyRequest) => request.routeOptions.url?.startsWith('/auth/');
+  await app.register(rateLimit, {
+    global: false,
+    timeWindow: 60_000,
+    keyGenerator: (request) => (isAuth(request) ? `auth ${request.ip}` : (request.bearer?.userId ?? request.ip)),
+    max: (request) => (isAuth(request) ? config.AUTH_REQUESTS_PER_MINUTE : config.REQUESTS_PER_MINUTE),
+    errorResponseBuilder: (_request, { after }) =>
+      new ApiError('rate_limited', `Too many requests. Try again in ${after}.`),
+  });
+  app.addHook('onRequest', app.rateLimit());
+}

@@ -1,0 +1,14 @@
+import { Command } from 'commander';
+import type { Commands } from './commands/operator';
+import { serveCommands } from './commands/serve';
+import { rateCommands } from './rates/commands';
+
+const commands: Commands[] = [serveCommands, rateCommands];
+
+const program = new Command('server').description('The Matched Betting Tracker API');
+for (const addCommands of commands) addCommands(program);
+
+program.parseAsync().catch((error: NodeJS.ErrnoException) => {
+  const advice = error.code === 'EADDRINUSE' ? '\nSet PORT to another port, or to 0 for any free one.' : '';
+  program.error(`${error.message || error.code}${advice}`);
+});

@@ -1,0 +1,13 @@
+import type { FastifyInstance } from 'fastify';
+import { authRoutes } from './auth/routes';
+import type { Context } from './context';
+import { healthRoutes } from './http/health';
+import { meRoutes } from './me/routes';
+import { rateRoutes } from './rates/routes';
+
+export type Routes = (app: FastifyInstance, context: Context) => void;
+
+export const publicRoutes: Routes[] = [healthRoutes, authRoutes];
+
+/** These need an access token, and find its owner in `request.userId`. */
+export const userRoutes: Routes[] = [meRoutes, rateRoutes];
