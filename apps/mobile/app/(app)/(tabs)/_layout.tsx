@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+import { DockTabs, type DockTab } from '@/ui';
+
+const tabs: DockTab[] = [
+  { name: 'index', title: 'Dashboard', icon: 'home-outline', selectedIcon: 'home' },
+  { name: 'calculators', title: 'Calculators', icon: 'calculator-outline', selectedIcon: 'calculator' },
+  { name: 'tracker', title: 'Tracker', icon: 'receipt-outline', selectedIcon: 'receipt' },
+  { name: 'free-bets', title: 'Free Bets', icon: 'gift-outline', selectedIcon: 'gift' },
+  { name: 'assistant', title: 'Assistant', icon: 'sparkles-outline', selectedIcon: 'sparkles' },
+];
+
+const addBet = { label: 'Add bet', onPress: () => router.push('/bet/new') };
+
+export default function TabsLayout() {
+  return <DockTabs tabs={tabs} action={addBet} />;
+}

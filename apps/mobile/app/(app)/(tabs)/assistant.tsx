@@ -1,0 +1,5 @@
+import { TabScreen } from '@/ui';
+
+export default function AssistantRoute() {
+  return <TabScreen title="Assistant" />;
+}

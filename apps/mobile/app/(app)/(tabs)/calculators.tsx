@@ -1,0 +1,5 @@
+import { TabScreen } from '@/ui';
+
+export default function CalculatorsRoute() {
+  return <TabScreen title="Calculators" />;
+}

@@ -1,0 +1,5 @@
+import { TabScreen } from '@/ui';
+
+export default function DashboardRoute() {
+  return <TabScreen title="Dashboard" />;
+}

@@ -1,0 +1,8 @@
+import { AppStack } from '@/ui';
+
+// A screen opened by a link or a reload still has the tabs to go back to.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function SignedInLayout() {
+  return <AppStack />;
+}

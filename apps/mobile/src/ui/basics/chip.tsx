@@ -1,0 +1,44 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '../theme/colors';
+import { radii, spacing } from '../theme/tokens';
+import type { Action } from './button';
+import { Icon, type IconName } from './icon';
+import { Tappable } from './tappable';
+import { Txt } from './txt';
+
+type Props = Action & { active?: boolean; icon?: IconName | null; testID?: string };
+
+export function Chip({ label, accessibilityLabel, active, icon = 'chevron-down', ...rest }: Props) {
+  const colors = useColors();
+  const tone = active ? 'onFill' : 'text';
+  return (
+    <Tappable {...rest} aria-label={accessibilityLabel} style={styles.target}>
+      <View style={[styles.chip, { backgroundColor: active ? colors.brandButton : colors.card }]}>
+        <Txt variant="secondary" tone={tone} weight={active ? 'semibold' : 'regular'} style={styles.label}>
+          {label}
+        </Txt>
+        {icon && <Icon name={icon} size={16} tone={tone} />}
+      </View>
+    </Tappable>
+  );
+}
+
+export function ChipRow({ children }: PropsWithChildren) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: 3, borderRadius: radii.control },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: 38,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+  },
+  label: { flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme/tokens';
+import { Button, type Action } from './button';
+import { Txt } from './txt';
+
+type Props = {
+  title: string;
+  action?: Action;
+  /** The quiet heading over a run of rows, such as a day. */
+  small?: boolean;
+};
+
+export function SectionTitle({ title, action, small }: Props) {
+  return (
+    <View style={[styles.line, !action && styles.alone]}>
+      <Txt
+        role="heading"
+        aria-level={2}
+        variant={small ? 'secondary' : 'section'}
+        tone={small ? 'secondary' : 'text'}
+        weight="semibold"
+        style={styles.title}
+      >
+        {title}
+      </Txt>
+      {action && <Button {...action} variant="link" small />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  alone: { paddingTop: spacing.sm },
+  title: { flex: 1 },
+});

@@ -1,0 +1,44 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { useColors } from '../theme/colors';
+import { typeScale } from '../theme/tokens';
+
+export type Tone = 'text' | 'secondary' | 'brand' | 'profit' | 'error' | 'warning' | 'onFill';
+
+export type TxtProps = TextProps & {
+  variant?: keyof typeof typeScale;
+  tone?: Tone;
+  weight?: keyof typeof weights;
+  align?: keyof typeof aligns;
+  /** Digits of one width, so that amounts line up. */
+  tabular?: boolean;
+};
+
+export function Txt({ variant = 'body', tone = 'text', weight, align, tabular, style, ...rest }: TxtProps) {
+  const color = useColors()[tone];
+  return (
+    <Text
+      {...rest}
+      style={[
+        typeScale[variant],
+        weight && weights[weight],
+        align && aligns[align],
+        tabular && styles.tabular,
+        { color },
+        style,
+      ]}
+    />
+  );
+}
+
+const weights = StyleSheet.create({
+  regular: { fontWeight: '400' },
+  medium: { fontWeight: '500' },
+  semibold: { fontWeight: '600' },
+  bold: { fontWeight: '700' },
+});
+const aligns = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });

@@ -1,0 +1,76 @@
+import { useId, useRef, useState } from 'react';
+import { Dimensions, Keyboard, StyleSheet, View } from 'react-native';
+import type { Action } from '../basics/button';
+import { Icon } from '../basics/icon';
+import type { Option } from '../basics/option';
+import { Tappable } from '../basics/tappable';
+import { Txt } from '../basics/txt';
+import { spacing } from '../theme/tokens';
+import { describeField, FieldFrame, useFieldBox, type FieldProps } from './field-frame';
+import { placeMenu, SelectMenu, type MenuPlace } from './select-menu';
+
+type Props<T extends string> = FieldProps & {
+  options: readonly Option<T>[];
+  value: T | null | undefined;
+  onChange: (value: T) => void;
+  placeholder?: string;
+  /** A last item that does something other than choose, such as "New account…". */
+  action?: Action;
+  disabled?: boolean;
+};
+
+export function SelectField<T extends string>({
+  options,
+  value,
+  onChange,
+  placeholder = 'Choose',
+  action,
+  disabled,
+  ...field
+}: Props<T>) {
+  const id = useId();
+  const anchor = useRef<View>(null);
+  const [place, setPlace] = useState<MenuPlace>();
+  const box = useFieldBox(Boolean(place), field.error);
+  const chosen = options.find((option) => option.value === value);
+  const listId = `${id}-list`;
+
+  const open = () => {
+    Keyboard.dismiss();
+    anchor.current?.measureInWindow((x, y, width, height) =>
+      setPlace(placeMenu({ x, y, width, height }, Dimensions.get('window'))),
+    );
+  };
+
+  return (
+    <FieldFrame {...field} messageId={id}>
+      <View ref={anchor} collapsable={false}>
+        {place && (
+          <SelectMenu
+            {...{ options, value, onChange, action, place, listId }}
+            label={field.label}
+            onClose={() => setPlace(undefined)}
+          />
+        )}
+        <Tappable
+          {...describeField(field, id)}
+          role="combobox"
+          aria-expanded={Boolean(place)}
+          aria-controls={place && listId}
+          accessibilityValue={{ text: chosen?.label ?? placeholder }}
+          testID={field.testID}
+          disabled={disabled}
+          onPress={open}
+          style={box}
+        >
+          <Txt weight={chosen && 'semibold'} tone={chosen && !disabled ? 'text' : 'secondary'} style={styles.value}>
+            {chosen?.label ?? placeholder}
+          </Txt>
+          {!disabled && <Icon name="chevron-down" size={16} />}
+        </Tappable>
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({ value: { flex: 1, paddingVertical: spacing.xs } });

@@ -1,0 +1,113 @@
+import { createContext, use, useId, useState, type ElementType, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import type { Action } from '../basics/button';
+import { Tappable } from '../basics/tappable';
+import { Txt } from '../basics/txt';
+import { useColors } from '../theme/colors';
+import { font, MIN_TARGET, spacing, typeScale } from '../theme/tokens';
+import { noOutline } from '../theme/web-styles';
+import { describeField, FieldFrame, useFieldBox, type FieldProps } from './field-frame';
+import { keypads, type Keypad } from './keypads';
+
+/** A sheet swaps in an input that tells it when to rise above the keyboard. */
+export const InputContext = createContext<{ Input: ElementType }>({ Input: TextInput });
+
+export type TextFieldProps = FieldProps &
+  Omit<TextInputProps, 'style'> & {
+    keypad?: Keypad;
+    prefix?: string;
+    suffix?: string;
+    /** The value was worked out for the user, not typed. */
+    suggested?: boolean;
+    hideLabel?: boolean;
+    /** A small link under the field. */
+    action?: Action;
+    /** A control inside the field's far end, such as an IconButton. */
+    trailing?: ReactNode;
+    ref?: Ref<TextInput>;
+  };
+
+export function TextField({
+  label,
+  accessibilityLabel,
+  hideLabel,
+  error,
+  hint,
+  keypad = 'text',
+  prefix,
+  suffix,
+  suggested,
+  action,
+  trailing,
+  onFocus,
+  onBlur,
+  ...input
+}: TextFieldProps) {
+  const colors = useColors();
+  const { Input } = use(InputContext);
+  const messageId = useId();
+  const [focused, setFocused] = useState(false);
+  const box = useFieldBox(focused, error);
+  const tone = suggested ? 'brand' : 'text';
+  const focusHandlers: TextInputProps = {
+    onFocus(event) {
+      setFocused(true);
+      onFocus?.(event);
+    },
+    onBlur(event) {
+      setFocused(false);
+      onBlur?.(event);
+    },
+  };
+  return (
+    <FieldFrame {...{ label, hideLabel, error, hint, messageId }}>
+      <View style={box}>
+        {prefix ? (
+          <Txt aria-hidden weight="semibold" tone={input.value ? tone : 'secondary'}>
+            {prefix}
+          </Txt>
+        ) : null}
+        <Input
+          {...describeField({ label, accessibilityLabel, error, hint }, messageId)}
+          {...keypads[keypad]}
+          placeholderTextColor={colors.secondary}
+          {...input}
+          {...focusHandlers}
+          style={[
+            styles.input,
+            noOutline,
+            input.multiline ? styles.multiline : input.value !== '' && styles.filled,
+            { color: colors[tone] },
+          ]}
+        />
+        {suffix ? (
+          <Txt aria-hidden weight="semibold" tone="secondary">
+            {suffix}
+          </Txt>
+        ) : null}
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
+      </View>
+      {action && (
+        <Tappable onPress={action.onPress} aria-label={action.accessibilityLabel} style={styles.action}>
+          <Txt variant="caption" tone="brand">
+            {action.label}
+          </Txt>
+        </Tappable>
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { ...font, flex: 1, minWidth: 0, minHeight: MIN_TARGET, padding: 0, fontSize: typeScale.body.fontSize },
+  filled: { fontWeight: '600' },
+  multiline: { minHeight: 88, paddingVertical: 10, textAlignVertical: 'top' },
+  trailing: { marginRight: -10 },
+  action: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    maxWidth: '100%',
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.md,
+  },
+});

@@ -1,0 +1,133 @@
+import type { ReactNode } from 'react';
+import { PixelRatio, StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { Icon, type IconName } from '../basics/icon';
+import { Tappable } from '../basics/tappable';
+import { Txt, type Tone } from '../basics/txt';
+import { useColors } from '../theme/colors';
+import { spacing } from '../theme/tokens';
+
+export type RowProps = Pick<
+  AccessibilityProps,
+  'role' | 'aria-checked' | 'accessibilityLabel' | 'accessibilityHint'
+> & {
+  title: string;
+  titleTone?: Tone;
+  /** A regular-weight title, for lines of a breakdown and for choices. */
+  plain?: boolean;
+  titleIcon?: { name: IconName; label: string; tone?: Tone };
+  subtitle?: string;
+  subtitleTone?: Tone;
+  value?: string;
+  valueTone?: Tone;
+  subValue?: string;
+  subValueTone?: Tone;
+  leading?: ReactNode;
+  /** Must not be a control when the row has `onPress`. */
+  trailing?: ReactNode;
+  chevron?: boolean;
+  onPress?: () => void;
+  disabled?: boolean;
+  testID?: string;
+};
+
+export function Row({
+  title,
+  titleTone,
+  plain,
+  titleIcon,
+  subtitle,
+  subtitleTone = 'secondary',
+  value,
+  valueTone,
+  subValue,
+  subValueTone = 'secondary',
+  leading,
+  trailing,
+  chevron,
+  onPress,
+  disabled,
+  ...rest
+}: RowProps) {
+  const colors = useColors();
+  const content = (
+    <>
+      {leading}
+      <View style={styles.body}>
+        <View style={styles.names}>
+          <View style={styles.titleLine}>
+            <Txt weight={plain ? 'regular' : 'semibold'} tone={titleTone} style={styles.title}>
+              {title}
+            </Txt>
+            {titleIcon && (
+              <View role="img" aria-label={titleIcon.label}>
+                <Icon name={titleIcon.name} size={16} tone={titleIcon.tone ?? 'secondary'} />
+              </View>
+            )}
+          </View>
+          {subtitle ? (
+            <Txt variant="caption" tone={subtitleTone}>
+              {subtitle}
+            </Txt>
+          ) : null}
+        </View>
+        {value || subValue ? (
+          <View style={styles.values}>
+            {value ? (
+              <Txt weight="semibold" tone={valueTone} align="right" tabular>
+                {value}
+              </Txt>
+            ) : null}
+            {subValue ? (
+              <Txt variant="caption" tone={subValueTone} align="right">
+                {subValue}
+              </Txt>
+            ) : null}
+          </View>
+        ) : null}
+      </View>
+      {trailing}
+      {chevron && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-forward" size={16} tone="secondary" />
+        </View>
+      )}
+    </>
+  );
+  if (!onPress)
+    return (
+      <View accessible={!trailing} {...rest} style={styles.row}>
+        {content}
+      </View>
+    );
+  return (
+    <Tappable
+      {...rest}
+      onPress={onPress}
+      disabled={disabled}
+      style={[styles.row, disabled && styles.disabled]}
+      pressedStyle={{ backgroundColor: colors.field }}
+    >
+      {content}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 46,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+    outlineOffset: -2,
+  },
+  // The amount keeps its full width, and drops below once the title would be left less than its basis.
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: 88 * PixelRatio.getFontScale() },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: { flexShrink: 1 },
+  values: { marginLeft: 'auto', maxWidth: '100%' },
+  chevron: { marginHorizontal: -spacing.xs },
+  disabled: { opacity: 0.4 },
+});

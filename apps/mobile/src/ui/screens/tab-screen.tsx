@@ -1,0 +1,45 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Txt } from '../basics/txt';
+import { spacing } from '../theme/tokens';
+import { KeyboardClear } from './keyboard-clear';
+import { layout, useDockSpace } from './layout';
+import { PageScroll } from './page-scroll';
+
+type Props = PropsWithChildren<{
+  title: string;
+  right?: ReactNode;
+  /** False hands the children the bare space under the title, with no margins, for a list of their own. */
+  scroll?: boolean;
+}>;
+
+export function TabScreen({ title, right, scroll = true, children }: Props) {
+  const { top } = useSafeAreaInsets();
+  const paddingBottom = useDockSpace();
+  return (
+    <KeyboardClear>
+      <View style={[styles.header, { paddingTop: top + spacing.lg }]}>
+        <Txt role="heading" variant="title" maxFontSizeMultiplier={1.3} style={layout.fill}>
+          {title}
+        </Txt>
+        {right}
+      </View>
+      {scroll ? (
+        <PageScroll contentContainerStyle={[layout.page, { paddingBottom }]}>{children}</PageScroll>
+      ) : (
+        <View style={layout.fill}>{children}</View>
+      )}
+    </KeyboardClear>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.page,
+    paddingBottom: spacing.md,
+  },
+});

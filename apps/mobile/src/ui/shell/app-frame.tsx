@@ -1,0 +1,38 @@
+import { DefaultTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ConfirmHost } from '../overlays/confirm';
+import { ToastHost } from '../overlays/toast';
+import { layout } from '../screens/layout';
+import { SystemColors, useColors } from '../theme/colors';
+import { COLUMN_WIDTH } from '../theme/tokens';
+
+/** The colours, the phone-width column and the hosts around every screen. The router supplies the safe area. */
+export function AppFrame({ children }: PropsWithChildren) {
+  return (
+    <SystemColors>
+      <Column>{children}</Column>
+    </SystemColors>
+  );
+}
+
+function Column({ children }: PropsWithChildren) {
+  const { page, field } = useColors();
+  const theme = useMemo(() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }), [page]);
+  return (
+    <GestureHandlerRootView style={[layout.fill, { backgroundColor: field }]}>
+      <StatusBar style="auto" />
+      <View role="main" style={[styles.column, { backgroundColor: page }]}>
+        <ThemeProvider value={theme}>{children}</ThemeProvider>
+        <ToastHost />
+        <ConfirmHost />
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', overflow: 'hidden' },
+});

@@ -1,0 +1,18 @@
+import { Stack } from 'expo-router';
+import type { PropsWithChildren } from 'react';
+import { SheetHost } from '../overlays/sheet-host';
+import { ScreenBoundary } from './screen-boundary';
+
+const screenOptions = { headerShown: false };
+const screenLayout = ({ children }: PropsWithChildren) => <ScreenBoundary>{children}</ScreenBoundary>;
+
+/** A headerless stack with its own sheet host, so that sheets see whatever providers wrap it. */
+export function AppStack({ children }: PropsWithChildren) {
+  return (
+    <SheetHost>
+      <Stack screenOptions={screenOptions} screenLayout={screenLayout}>
+        {children}
+      </Stack>
+    </SheetHost>
+  );
+}

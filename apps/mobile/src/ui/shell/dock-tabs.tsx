@@ -1,0 +1,36 @@
+import { useIsFocused } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import type { PropsWithChildren } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { layout } from '../screens/layout';
+import { Dock, type DockContent } from './dock';
+import { ScreenBoundary } from './screen-boundary';
+
+const screenOptions = { headerShown: false };
+const screenLayout = ({ children }: PropsWithChildren) => <TabScene>{children}</TabScene>;
+
+export function DockTabs({ tabs, action }: DockContent) {
+  return (
+    <Tabs
+      screenOptions={screenOptions}
+      screenLayout={screenLayout}
+      tabBar={(bar) => <Dock {...bar} tabs={tabs} action={action} />}
+    >
+      {tabs.map(({ name, title }) => (
+        <Tabs.Screen key={name} name={name} options={{ title }} />
+      ))}
+    </Tabs>
+  );
+}
+
+/** A browser leaves the other tabs stacked behind this one, where the keyboard would still reach them. */
+function TabScene({ children }: PropsWithChildren) {
+  const hidden = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <View style={[layout.fill, hidden && styles.hidden]}>
+      <ScreenBoundary>{children}</ScreenBoundary>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

@@ -1,0 +1,3 @@
+const silent = () => {};
+
+export const haptics = { selection: silent, saved: silent };
