@@ -1,0 +1,61 @@
+import {
+  accountNameProblem,
+  accountProblem,
+  tidyText,
+  usedAccountProblem,
+  type Account,
+  type Unstamped,
+} from '@mbt/domain';
+import { RefusedWrite, type LocalStore } from './local-store';
+import { putChange, rebaseEdit } from './outbox';
+import { parseRecord, readRecord } from './records';
+import type { Sql } from './sql';
+
+/** Every account that is not deleted, archived ones too, by name. */
+export async function listAccounts(sql: Sql): Promise<Account[]> {
+  const rows = await sql.all<{ record: string }>(
+    `SELECT record FROM accounts WHERE deleted = 0 ORDER BY record ->> 'name' COLLATE NOCASE`,
+  );
+  return rows.map(parseRecord<'account'>);
+}
+
+/** Whether any bet or free bet names the account. */
+export async function isAccountUsed(sql: Sql, id: string): Promise<boolean> {
+  const uses = await sql.all(
+    `SELECT 1 FROM bets WHERE deleted = 0 AND backAccountId = ?
+     UNION ALL SELECT 1 FROM bets WHERE deleted = 0 AND layAccountId = ?
+     UNION ALL SELECT 1 FROM freeBets WHERE deleted = 0 AND accountId = ? LIMIT 1`,
+    [id, id, id],
+  );
+  return uses.length > 0;
+}
+
+/** `opened` is the version that the edit began from. */
+export function saveAccount(
+  store: LocalStore,
+  edited: Unstamped<Account>,
+  opened: Account | null = null,
+): Promise<Account> {
+  return store.write(async (sql) => {
+    const account = await rebaseEdit(sql, 'account', { ...edited, name: tidyText(edited.name) }, opened);
+    const accounts = await listAccounts(sql);
+    const stored = accounts.find(({ id }) => id === account.id);
+    // Sync can bring in a second account of the same name, and that must not block archiving either of them.
+    const rivals = stored?.name === account.name ? [] : accounts.filter((other) => other !== stored);
+    const problem =
+      accountNameProblem(account.name, rivals) ??
+      accountProblem(account) ??
+      (stored && (await isAccountUsed(sql, account.id)) ? usedAccountProblem(stored, account) : null);
+    if (problem) throw new RefusedWrite(problem);
+    return putChange(sql, store, 'account', account);
+  });
+}
+
+export function deleteAccount(store: LocalStore, id: string): Promise<void> {
+  return store.write(async (sql) => {
+    const account = await readRecord(sql, 'account', id);
+    if (!account) return;
+    if (await isAccountUsed(sql, id)) throw new RefusedWrite(`${account.name} has bets, so it can only be archived`);
+    await putChange(sql, store, 'account', account, true);
+  });
+}

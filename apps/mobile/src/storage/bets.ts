@@ -1,0 +1,61 @@
+import { betAccountsProblem, betProblem, priceBet, type Bet, type BetEntry } from '@mbt/domain';
+import { listAccounts } from './accounts';
+import { RefusedWrite, type LocalStore } from './local-store';
+import { putChange, rebaseEdit } from './outbox';
+import { readRecord } from './records';
+import { recall, remember } from './remembered';
+import type { Sql } from './sql';
+
+export interface LastAccounts {
+  backAccountId: string | null;
+  layAccountId: string | null;
+}
+
+export async function readLastAccounts(sql: Sql): Promise<LastAccounts> {
+  return (await recall<LastAccounts>(sql, 'lastAccounts')) ?? { backAccountId: null, layAccountId: null };
+}
+
+async function freeBetLinkProblem(sql: Sql, bet: BetEntry): Promise<string | null> {
+  if (bet.freeBetId === null) return null;
+  const freeBet = await readRecord(sql, 'freeBet', bet.freeBetId);
+  if (!freeBet || freeBet.deleted) return 'That free bet has been deleted';
+  if (freeBet.accountId !== bet.backAccountId) return 'That free bet is held at another bookmaker';
+  const others = await sql.all('SELECT 1 FROM bets WHERE deleted = 0 AND freeBetId = ? AND id <> ?', [
+    bet.freeBetId,
+    bet.id,
+  ]);
+  return others.length ? 'Another bet has used that free bet' : null;
+}
+
+/** Adds, edits, settles or reopens a bet. `opened` is the version that the change began from. */
+export function saveBet(store: LocalStore, edited: BetEntry, opened: Bet | null = null): Promise<Bet> {
+  return store.write(async (sql) => {
+    const entry = await rebaseEdit(sql, 'bet', edited, opened);
+    const accounts = await listAccounts(sql);
+    const linksAnew = entry.freeBetId !== opened?.freeBetId || entry.backAccountId !== opened.backAccountId;
+    const problem =
+      betProblem(entry) ??
+      betAccountsProblem(entry, (id) => accounts.find((account) => account.id === id)) ??
+      (linksAnew ? await freeBetLinkProblem(sql, entry) : null);
+    if (problem) throw new RefusedWrite(problem);
+    if (!opened) {
+      const layAccountId = entry.layAccountId ?? (await readLastAccounts(sql)).layAccountId;
+      await remember(sql, 'lastAccounts', { backAccountId: entry.backAccountId, layAccountId });
+    }
+    return putChange(sql, store, 'bet', priceBet(entry));
+  });
+}
+
+export function deleteBet(store: LocalStore, id: string): Promise<void> {
+  return store.write(async (sql) => {
+    const bet = await readRecord(sql, 'bet', id);
+    if (bet && !bet.deleted) await putChange(sql, store, 'bet', bet, true);
+  });
+}
+
+export async function countPending(sql: Sql): Promise<number> {
+  const [row] = await sql.all<{ pending: number | null }>(
+    `SELECT sum(pending) AS pending FROM summary WHERE scope = 'pending'`,
+  );
+  return row?.pending ?? 0;
+}

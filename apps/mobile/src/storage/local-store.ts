@@ -1,0 +1,87 @@
+import { MIGRATIONS } from './migrations';
+import type { Connection, Sql } from './sql';
+
+/** "user" writes queue changes for the server. "sync" writes bring its changes in. Nothing shows a "quiet" one. */
+export type WriteOrigin = 'user' | 'sync' | 'quiet';
+
+export interface Surroundings {
+  now(): Date;
+  newId(): string;
+}
+
+/** One user's database. All work takes turns, because SQLite's one connection cannot nest transactions. */
+export interface LocalStore extends Surroundings {
+  read<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
+  /** Commits all of the work or none of it, then tells the listeners. */
+  write<T>(work: (sql: Sql) => Promise<T>, origin?: WriteOrigin): Promise<T>;
+  onWrite(listener: (origin: WriteOrigin) => void): () => void;
+  close(): Promise<void>;
+}
+
+/** A write that breaks a rule. Its message is for the user. */
+export class RefusedWrite extends Error {}
+
+export class NewerDatabase extends Error {
+  override message = 'Your bets were saved by a newer version of the app. Update the app to open them.';
+}
+
+async function inTransaction<T>(sql: Sql, work: (sql: Sql) => Promise<T>): Promise<T> {
+  await sql.script('BEGIN IMMEDIATE');
+  try {
+    const result = await work(sql);
+    await sql.script('COMMIT');
+    return result;
+  } catch (error) {
+    // A full disk rolls back by itself, and then ROLLBACK's own error would hide the cause.
+    await sql.script('ROLLBACK').catch(() => {});
+    throw error;
+  }
+}
+
+async function migrate(sql: Sql): Promise<void> {
+  const [{ version } = { version: 0 }] = await sql.all<{ version: number }>(
+    'SELECT user_version AS version FROM pragma_user_version',
+  );
+  if (version > MIGRATIONS.length) throw new NewerDatabase();
+  // The exclusive lock lets the browser's SQLite, which has no shared memory, use a write-ahead log too.
+  await sql.script(`
+    PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
+    PRAGMA temp_store = MEMORY; PRAGMA cache_size = -32000;
+  `);
+  for (const [index, statements] of MIGRATIONS.entries()) {
+    if (index >= version)
+      await inTransaction(sql, () => sql.script(`${statements}; PRAGMA user_version = ${index + 1}`));
+  }
+}
+
+export async function openLocalStore(connection: Connection, surroundings: Surroundings): Promise<LocalStore> {
+  try {
+    await migrate(connection);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+
+  const listeners = new Set<(origin: WriteOrigin) => void>();
+  let queue: Promise<unknown> = Promise.resolve();
+  function inTurn<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
+    const result = queue.then(() => work(connection));
+    queue = result.catch(() => {});
+    return result;
+  }
+
+  return {
+    ...surroundings,
+    read: inTurn,
+    async write(work, origin = 'user') {
+      const result = await inTurn((sql) => inTransaction(sql, work));
+      if (origin !== 'quiet') listeners.forEach((listener) => listener(origin));
+      return result;
+    },
+    onWrite(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    close: () => inTurn(() => connection.close()),
+  };
+}

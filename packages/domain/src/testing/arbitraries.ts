@@ -1,0 +1,86 @@
+import fc from 'fast-check';
+import {
+  allSlots,
+  BET_TYPE_IDS,
+  BET_TYPES,
+  betProblem,
+  dec,
+  endingsOf,
+  newDraft,
+  placeStakes,
+  readDraft,
+  shiftDay,
+  type Account,
+  type BetEntry,
+  type BetType,
+  type NumberKind,
+  type Placing,
+  type Terms,
+  type Unstamped,
+} from '..';
+import { aBet, playedTo } from './builders';
+
+const hundredths = (min: number, max: number) =>
+  fc.integer({ min, max }).map((value) => dec(value).div(100).toFixed(2));
+
+const TYPED: Record<NumberKind, fc.Arbitrary<string>> = {
+  stake: hundredths(100, 50_000),
+  amount: hundredths(-50_000, 50_000),
+  odds: fc.oneof(hundredths(110, 600), fc.constantFrom('1/3', '10/11', '5/6')),
+  totalOdds: fc.oneof(fc.constant(''), hundredths(400, 3000)),
+  commission: fc.constantFrom('0', '2', '2.5', '5', '20'),
+  probability: hundredths(100, 9900),
+  placeTerms: fc.constantFrom('1/3', '1/4', '1/5'),
+  rate: fc.constantFrom('0.85', '1.1672'),
+};
+
+export const anyAmount = TYPED.amount;
+
+/** Valid terms, read from typed text as a form reads them, with every stake following its suggestion. */
+export function anyTerms(type: BetType, placing: Placing): fc.Arbitrary<Terms> {
+  return fc
+    .integer({ min: 2, max: 4 })
+    .chain((legCount) => {
+      const slots = allSlots(type, placing, BET_TYPES[type].hasLegs ? legCount : 0).filter((slot) => !slot.suggested);
+      return fc.record({
+        texts: fc.record(Object.fromEntries(slots.map(({ path, kind }) => [path, TYPED[kind]]))),
+        method: fc.constantFrom('level' as const, 'runningReturn' as const),
+        legs: fc.constant(Array(legCount).fill('pending')),
+      });
+    })
+    .map((typed) => readDraft({ ...newDraft(type), ...typed }, placing, '.'))
+    .filter(({ problems }) => !Object.keys(problems).length)
+    .map(({ terms }) => terms as Terms);
+}
+
+export const anyDay = fc.integer({ min: 0, max: 900 }).map((days) => shiftDay('2024-11-20', days));
+
+/** A valid pending bet of any type between some of these accounts. */
+export function anyBet(accounts: Unstamped<Account>[]): fc.Arbitrary<BetEntry> {
+  const of = (kind: string) => fc.constantFrom(...accounts.filter((account) => account.kind === kind));
+  return fc.constantFrom(...BET_TYPE_IDS).chain((type) => {
+    const { lay } = BET_TYPES[type];
+    const layAccount =
+      lay === 'none' ? fc.constant(null) : lay === 'required' ? of('exchange') : fc.option(of('exchange'));
+    return fc
+      .tuple(lay === 'none' ? fc.constantFrom(...accounts) : of('bookmaker'), layAccount)
+      .chain(([back, exchange]) => {
+        const placing = {
+          laid: exchange !== null,
+          converts: exchange !== null && exchange.currency !== back.currency,
+          backedAtExchange: back.kind === 'exchange',
+        };
+        return fc
+          .tuple(anyTerms(type, placing), anyDay, fc.noShrink(fc.noBias(fc.uuid({ version: 4 }))))
+          .map(([terms, eventDay, id]) => aBet(back, exchange, { ...placeStakes(terms), eventDay, id }))
+          .filter((bet) => !betProblem(bet));
+      });
+  });
+}
+
+/** Settles a pending bet on one of its endings, picked by any whole number. */
+export function endedBy(bet: BetEntry, pick: number, day = bet.eventDay): BetEntry {
+  const endings = endingsOf(bet);
+  const ending = endings[pick % endings.length];
+  return playedTo(bet, ending?.key ?? ending?.id ?? 'void', day);
+}

@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+import { decideLeg, NO_FIGURES, settle, UNSETTLED, type Account, type BetEntry, type Day, type Unstamped } from '..';
+
+export function anAccount(overrides: Partial<Account> = {}): Unstamped<Account> {
+  const id = randomUUID();
+  return {
+    id,
+    name: `Account ${id}`,
+    kind: 'bookmaker',
+    currency: 'GBP',
+    defaultCommission: '0',
+    archived: false,
+    ...overrides,
+  };
+}
+
+/** A pending qualifying bet of 25 at 3.0, laid with 24.35 at 3.1 and 2% if there is a lay account. */
+export function aBet(
+  back: Unstamped<Account>,
+  lay: Unstamped<Account> | null,
+  overrides: Partial<BetEntry> = {},
+): BetEntry {
+  const eventDay = overrides.eventDay ?? '2026-06-15';
+  return {
+    ...NO_FIGURES,
+    ...UNSETTLED,
+    id: randomUUID(),
+    type: 'qualifying',
+    backAccountId: back.id,
+    backCurrency: back.currency,
+    layAccountId: lay?.id ?? null,
+    layCurrency: lay?.currency ?? null,
+    event: 'Leeds v Hull',
+    market: '',
+    eventDate: `${eventDay}T15:00:00.000Z`,
+    eventDay,
+    createdAt: `${eventDay}T09:00:00.000Z`,
+    freeBetId: null,
+    notes: '',
+    backStake: '25',
+    backOdds: '3',
+    ...(lay && { layStake: '24.35', layOdds: '3.1', commission: '0.02' }),
+    ...overrides,
+  };
+}
+
+/** Settles on an outcome's key or id, playing an accumulator's legs up to it: "leg2Lost", "backWon". */
+export function playedTo(bet: BetEntry, key: string, day: Day = bet.eventDay): BetEntry {
+  const lostLeg = Number(/^leg(\d+)Lost$/.exec(key)?.[1] ?? 0);
+  const legsWon = lostLeg ? lostLeg - 1 : key === 'backWon' ? bet.legs.length : 0;
+  let played = bet;
+  for (const leg of bet.legs.slice(0, legsWon)) if (leg.result === 'pending') played = decideLeg(played, 'won');
+  return lostLeg ? settle(decideLeg(played, 'lost'), 'layWon', day) : settle(played, key, day);
+}
