@@ -1,9 +1,11 @@
 import { Command } from 'commander';
+import { authCommands } from './auth/commands';
 import type { Commands } from './commands/operator';
 import { serveCommands } from './commands/serve';
+import { databaseCommands } from './db/commands';
 import { rateCommands } from './rates/commands';
 
-const commands: Commands[] = [serveCommands, rateCommands];
+const commands: Commands[] = [serveCommands, databaseCommands, authCommands, rateCommands];
 
 const program = new Command('server').description('The Matched Betting Tracker API');
 for (const addCommands of commands) addCommands(program);

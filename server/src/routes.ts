@@ -4,10 +4,11 @@ import type { Context } from './context';
 import { healthRoutes } from './http/health';
 import { meRoutes } from './me/routes';
 import { rateRoutes } from './rates/routes';
+import { pageRoutes } from './web/pages';
 
 export type Routes = (app: FastifyInstance, context: Context) => void;
 
-export const publicRoutes: Routes[] = [healthRoutes, authRoutes];
+export const publicRoutes: Routes[] = [healthRoutes, pageRoutes, authRoutes];
 
 /** These need an access token, and find its owner in `request.userId`. */
 export const userRoutes: Routes[] = [meRoutes, rateRoutes];

@@ -1,0 +1,11 @@
+import { create } from 'zustand';
+import type { Credentials } from './api-client';
+
+export type SessionUser = Credentials['user'];
+
+export type Session = { status: 'loading' | 'signedOut'; user: null } | { status: 'signedIn'; user: SessionUser };
+
+/** Who is signed in. `auth.ts` has the actions that change it. */
+export const useSession = create<Session>(() => ({ status: 'loading', user: null }));
+
+export const showSignedOut = (): void => useSession.setState({ status: 'signedOut', user: null });

@@ -1,0 +1,20 @@
+import * as SecureStore from 'expo-secure-store';
+import type { Credentials, TokenStore } from './api-client';
+
+const KEY = 'credentials';
+// A token restored to a second phone would be rotated by both, and one of them signed out.
+const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+let held: Credentials | null | undefined;
+
+export const tokens: TokenStore = {
+  read() {
+    if (held === undefined) held = JSON.parse(SecureStore.getItem(KEY, options) ?? 'null');
+    return held ?? null;
+  },
+  async write(credentials) {
+    held = credentials;
+    if (credentials) SecureStore.setItem(KEY, JSON.stringify(credentials), options);
+    else await SecureStore.deleteItemAsync(KEY, options);
+  },
+};

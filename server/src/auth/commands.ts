@@ -1,0 +1,24 @@
+import { randomBytes } from 'node:crypto';
+import { normaliseEmail } from '@mbt/domain';
+import { withContext, type Commands } from '../commands/operator';
+import { hashPassword } from './passwords';
+import { findUserByEmail } from './users';
+
+export const authCommands: Commands = (program) => {
+  program
+    .command('reset-password <email>')
+    .description('give a user a new random password, and sign out their devices')
+    .action((email: string) =>
+      withContext(async ({ db }) => {
+        const user = await findUserByEmail(db, normaliseEmail(email));
+        if (!user) throw new Error(`No user has the address ${email}.`);
+        const password = randomBytes(12).toString('base64url');
+        const passwordHash = await hashPassword(password);
+        await db.transaction().execute(async (tx) => {
+          await tx.updateTable('users').set({ passwordHash }).where('id', '=', user.id).execute();
+          await tx.deleteFrom('sessions').where('userId', '=', user.id).execute();
+        });
+        console.log(`New password: ${password}`);
+      }),
+    );
+};

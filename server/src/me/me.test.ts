@@ -1,0 +1,98 @@
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { setOperatorRate } from '../rates/store';
+import { databaseKinds, startTestServer, TEST_PASSWORD, type TestServer } from '../testing';
+import { describeTables, tablesThatMention } from '../testing/introspection';
+
+const euro = { from: 'EUR', to: 'GBP', rate: '0.85', asOf: '2026-03-02T00:00:00.000Z' };
+
+describe.each(databaseKinds)('/me and /rates on %s', (kind) => {
+  let server: TestServer;
+  beforeAll(async () => {
+    server = await startTestServer(kind);
+  });
+  afterAll(() => server.close());
+
+  test.each(['GET /me', 'PATCH /me', 'DELETE /me', 'GET /rates'])('%s needs a token', async (route) => {
+    const [method, path] = route.split(' ');
+    expect((await server.request(method, path)).body.error.code).toBe('unauthorized');
+  });
+
+  test('a patch changes only the fields that it names', async () => {
+    const sam = await server.signUp();
+    await Promise.all([
+      sam.request('PATCH', '/me', { homeCurrency: 'EUR', notificationsOn: false }),
+      sam.request('PATCH', '/me', { defaultCommission: '0.2' }),
+      sam.request('PATCH', '/me', {}),
+    ]);
+    expect((await sam.request('GET', '/me')).body).toMatchObject({
+      homeCurrency: 'EUR',
+      notificationsOn: false,
+      defaultCommission: '0.2',
+      reminderLeadHours: 24,
+    });
+  });
+
+  test.each([
+    { defaultCommission: '0.2001' },
+    { defaultCommission: '2' },
+    { defaultCommission: '-0.01' },
+    { reminderLeadHours: 12 },
+    { homeCurrency: 'pounds' },
+    { email: 'new@example.com' },
+    { typedRates: [{ ...euro, rate: '0.00' }] },
+    { typedRates: [{ ...euro, to: 'EUR' }] },
+    { typedRates: [{ ...euro, asOf: 'yesterday' }] },
+  ])('refuses %j and changes nothing', async (patch) => {
+    const sam = await server.signUp();
+    expect((await sam.request('PATCH', '/me', { notificationsOn: false, ...patch })).status).toBe(400);
+    expect((await sam.request('GET', '/me')).body.notificationsOn).toBe(true);
+  });
+
+  test('keeps the newer typed rate, whichever arrives last', async () => {
+    const sam = await server.signUp();
+    const type = async (rate: object) => (await sam.request('PATCH', '/me', { typedRates: [rate] })).body.typedRates;
+    await type(euro);
+    expect(await type({ ...euro, rate: '0.8', asOf: '2026-03-01T00:00:00.000Z' })).toEqual([euro]);
+    const newer = { ...euro, rate: '0.9', asOf: '2026-03-03T00:00:00.000Z' };
+    expect(await type(newer)).toEqual([newer]);
+  });
+
+  test('one user neither sees nor changes another’s settings and rates', async () => {
+    const [sam, alex] = [await server.signUp(), await server.signUp()];
+    await setOperatorRate(server.db, { ...euro, rate: '0.86' });
+    const before = (await sam.request('PATCH', '/me', { typedRates: [euro] })).body;
+
+    expect((await alex.request('GET', `/me?userId=${sam.user.id}`)).body).toMatchObject({
+      ...alex.user,
+      typedRates: [],
+    });
+    expect((await alex.request('GET', '/rates')).body).toEqual({ rates: [{ ...euro, rate: '0.86' }] });
+    expect((await alex.request('PATCH', '/me', { id: sam.user.id, homeCurrency: 'USD' })).status).toBe(400);
+    await alex.request('PATCH', '/me', { homeCurrency: 'USD', typedRates: [{ ...euro, rate: '2' }] });
+    await alex.request('DELETE', '/me', { id: sam.user.id });
+    expect((await sam.request('GET', '/me')).body).toEqual(before);
+  });
+
+  test('deleting a user leaves no row of theirs, ends their tokens and frees the address', async () => {
+    const sam = await server.signUp();
+    const { id, email } = sam.user;
+    await sam.request('PATCH', '/me', { typedRates: [euro] });
+    await server.request('POST', '/auth/sign-in', { email, password: 'mistyped' });
+    expect(await tablesThatMention(server, id)).toEqual(expect.arrayContaining(['sessions', 'typed_rates', 'users']));
+
+    expect((await sam.request('DELETE', '/me')).status).toBe(204);
+    expect(await tablesThatMention(server, id)).toEqual([]);
+    expect(await tablesThatMention(server, email)).toEqual([]);
+    expect((await sam.request('GET', '/rates')).status).toBe(401);
+    expect((await server.request('POST', '/auth/refresh', { refreshToken: sam.refreshToken })).status).toBe(401);
+    expect((await server.request('POST', '/auth/sign-in', { email, password: TEST_PASSWORD })).status).toBe(401);
+    expect((await server.signUp(email)).user.id).not.toBe(id);
+  });
+
+  test('every table is either deleted with its user or known to hold no user’s data', async () => {
+    const columns = await describeTables(server);
+    const owned = columns.filter(({ column, cascades }) => column === 'user_id' && cascades).map(({ table }) => table);
+    const others = new Set(columns.map(({ table }) => table).filter((table) => !owned.includes(table)));
+    expect([...others].sort()).toEqual(['migrations', 'rates', 'server_values', 'sign_in_attempts', 'users']);
+  });
+});
