@@ -19,7 +19,7 @@ const CRASHING_APP = `
     reportCrash({ [text]: text });
     reportCrash(text);
     setTimeout(() => { throw new TypeError(text); });
-    Promise.reject(new URIError(text));
+    setTimeout(() => Promise.reject(new URIError(text)));
   };`;
 
 /** Runs the app's crash reporting on the real SDK and its own transport, and collects what it sends. */
@@ -29,7 +29,7 @@ async function openCrashingApp(page, dsn) {
     bundle: true,
     write: false,
     alias: { 'react-native': 'react-native-web' },
-    external: ['react-native/Libraries/*'],
+    resolveExtensions: ['.web.js', '.js', '.ts'],
     define: { __DEV__: 'false', global: 'window', 'process.env.EXPO_PUBLIC_SENTRY_DSN': JSON.stringify(dsn) },
   });
   const code = outputFiles[0].text;
