@@ -24,6 +24,9 @@ function npm(command) {
   if (status !== 0) process.exit(status ?? 1);
 }
 
-if (!existsSync(installRecord)) npm('ci');
+// A clone that npm made only to build a git dependency never runs the server, so it need not compile SQLite.
+const buildOnly = Boolean(process.env._PACOTE_NO_PREPARE_);
+
+if (!existsSync(installRecord)) npm(buildOnly ? 'ci --ignore-scripts' : 'ci');
 // Unlike `npm ci`, this keeps the native modules that are already compiled.
 else if (!matchesLockFile()) npm('install --no-save');
