@@ -1,8 +1,13 @@
+import { StoreGate } from '@/features/shared/store-gate';
 import { AppStack } from '@/ui';
 
 // A screen opened by a link or a reload still has the tabs to go back to.
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function SignedInLayout() {
-  return <AppStack />;
+  return (
+    <StoreGate>
+      <AppStack />
+    </StoreGate>
+  );
 }

@@ -1,0 +1,31 @@
+import { formatMoney, toPennies, type Dec, type DecimalMark, type Pennies } from '@mbt/domain';
+import { getLocales } from 'expo-localization';
+import type { Tone } from '@/ui';
+
+export const decimalMark: DecimalMark = getLocales()[0].decimalSeparator === ',' ? ',' : '.';
+
+/** Pennies from the summary cache, a record's decimal string, or a calculated figure. */
+export type Money = Pennies | string | Dec;
+
+const penniesOf = (amount: Money): Pennies => (typeof amount === 'number' ? amount : toPennies(amount));
+
+/** "£12.50" */
+export const money = (amount: Money, currency: string | null): string =>
+  formatMoney(penniesOf(amount), currency, { mark: decimalMark });
+
+/** "+£12.50" */
+export const signedMoney = (amount: Money, currency: string | null): string =>
+  formatMoney(penniesOf(amount), currency, { mark: decimalMark, signed: true });
+
+/** A loss is plain text, since a qualifying loss is normal. */
+export const profitTone = (amount: Money): Tone => (penniesOf(amount) > 0 ? 'profit' : 'text');
+
+/** A profit as the value of a Row. */
+export const profitValue = (amount: Money, currency: string) => ({
+  value: signedMoney(amount, currency),
+  valueTone: profitTone(amount),
+});
+
+/** "1 bet", "1,200 bets" */
+export const counted = (count: number, noun: string): string =>
+  `${count.toLocaleString()} ${noun}${count === 1 ? '' : 's'}`;

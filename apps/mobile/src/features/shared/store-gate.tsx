@@ -1,0 +1,77 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { reloadAppAsync } from 'expo';
+import { useEffect, useState, type PropsWithChildren } from 'react';
+import { Platform } from 'react-native';
+import { useSession } from '@/services/session';
+import { listAccounts } from '@/storage/accounts';
+import { NewerDatabase, type LocalStore } from '@/storage/local-store';
+import { storeOf } from '@/storage/user-store';
+import { EmptyState, StackScreen } from '@/ui';
+import { ACCOUNTS_KEY, LocalStoreContext } from './stored';
+
+type Opened = { store: LocalStore; queries: QueryClient };
+
+async function open(userId: string): Promise<Opened> {
+  const store = await storeOf(userId);
+  // The device is the source, so an answer holds until a write, and is dropped with the screen that asked.
+  const queries = new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false, throwOnError: true },
+    },
+  });
+  await queries.fetchQuery({ queryKey: ACCOUNTS_KEY, queryFn: () => store.read(listAccounts), gcTime: Infinity });
+  return { store, queries };
+}
+
+function explain(error: unknown): string {
+  if (error instanceof NewerDatabase) return error.message;
+  return Platform.OS === 'web'
+    ? 'Only one tab can have them open. If the app is open in another tab, close it and reload this one. Nothing has been lost.'
+    : 'Nothing has been changed or lost. Check that the phone has free space, then reload.';
+}
+
+function UserStore({ userId, children }: PropsWithChildren<{ userId: string }>) {
+  const [opened, setOpened] = useState<Opened>();
+  const [failure, setFailure] = useState<string>();
+  useEffect(() => {
+    open(userId).then(setOpened, (error) => setFailure(explain(error)));
+  }, [userId]);
+  useEffect(
+    () =>
+      opened?.store.onWrite(() => {
+        // Cancelling first restarts a first read that began before the write, which invalidating alone would keep.
+        void opened.queries.cancelQueries().then(() => opened.queries.invalidateQueries());
+      }),
+    [opened],
+  );
+
+  if (failure) {
+    return (
+      <StackScreen title="Your bets" back="none">
+        <EmptyState
+          icon="alert-circle-outline"
+          title="Can’t open your bets"
+          text={failure}
+          actions={[{ label: 'Reload', onPress: () => void reloadAppAsync() }]}
+        />
+      </StackScreen>
+    );
+  }
+  if (!opened) return null;
+  return (
+    <LocalStoreContext value={opened.store}>
+      <QueryClientProvider client={opened.queries}>{children}</QueryClientProvider>
+    </LocalStoreContext>
+  );
+}
+
+/** Opens the signed-in user's database for everything inside it. */
+export function StoreGate({ children }: PropsWithChildren) {
+  const userId = useSession((session) => session.user?.id);
+  if (!userId) return null;
+  return (
+    <UserStore key={userId} userId={userId}>
+      {children}
+    </UserStore>
+  );
+}

@@ -1,0 +1,32 @@
+import type { Account } from '@mbt/domain';
+import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
+import { createContext, use, useMemo } from 'react';
+import { listAccounts } from '@/storage/accounts';
+import type { LocalStore } from '@/storage/local-store';
+import type { Sql } from '@/storage/sql';
+
+export const LocalStoreContext = createContext<LocalStore | null>(null);
+
+export function useLocalStore(): LocalStore {
+  const store = use(LocalStoreContext);
+  if (!store) throw new Error('This screen needs a StoreGate above it.');
+  return store;
+}
+
+/** Reads from the device, and again after every write. Undefined until the first answer. */
+export function useStored<T>(queryKey: QueryKey, query: (sql: Sql) => Promise<T>): T | undefined {
+  const store = useLocalStore();
+  return useQuery({ queryKey, queryFn: () => store.read(query), placeholderData: keepPreviousData }).data;
+}
+
+export const ACCOUNTS_KEY = ['accounts'];
+
+/** Every account, archived ones too, by name. The gate reads them before any screen opens. */
+export function useAccounts(): { accounts: Account[]; accountById: (id: string | null) => Account | undefined } {
+  const stored = useStored(ACCOUNTS_KEY, listAccounts);
+  return useMemo(() => {
+    const accounts = stored ?? [];
+    const byId = new Map<string | null, Account>(accounts.map((account) => [account.id, account]));
+    return { accounts, accountById: (id) => byId.get(id) };
+  }, [stored]);
+}
