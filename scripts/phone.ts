@@ -1,20 +1,19 @@
-import { lanNetwork } from 'lan-network';
 import { expo } from './lib/expo';
 import { launch } from './lib/launch';
 import { rootDir } from './lib/paths';
 
 const expoArgs = process.argv.slice(2);
-const host = expoArgs.includes('--localhost')
-  ? '127.0.0.1'
-  : (process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? (await lanNetwork()).address);
+const host = expoArgs.includes('--localhost') ? '127.0.0.1' : '0.0.0.0';
 
 const api = await launch(process.execPath, ['--import', 'tsx', 'server/src/main.ts', 'local', '--host', host], {
   cwd: rootDir,
 });
-console.log(`The API is at ${api.url}. Keep the phone on the same network.`);
+const { port } = new URL(api.url);
+console.log(`The API is listening on ${host}:${port}.`);
 
+// Given no address, the app looks for its API on the computer that served its code.
 const { exitCode } = await expo({
-  env: { EXPO_PUBLIC_API_URL: api.url, REACT_NATIVE_PACKAGER_HOSTNAME: host },
+  env: { EXPO_PUBLIC_API_URL: '', EXPO_PUBLIC_API_PORT: port },
   stdio: 'inherit',
   reject: false,
 })`expo start ${expoArgs}`;
