@@ -31,7 +31,7 @@ export { Sheet } from './overlays/sheet';
 export { toast } from './overlays/toast';
 export { confirmDiscard, useLeaveGuard } from './overlays/use-leave-guard';
 export { BrandField, BrandScreen } from './screens/brand-field';
-export { CrashScreen } from './screens/crash-screen';
+export { CrashScreen, onScreenCrash } from './screens/crash-screen';
 export { goBack } from './screens/go-back';
 export { layout, useBottomGap, useDockSpace } from './screens/layout';
 export { StackScreen } from './screens/stack-screen';

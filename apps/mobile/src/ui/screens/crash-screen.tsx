@@ -1,4 +1,5 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../basics/empty-state';
 import { Txt } from '../basics/txt';
@@ -7,7 +8,15 @@ import { spacing } from '../theme/tokens';
 import { KeyboardClear } from './keyboard-clear';
 import { PageScroll } from './page-scroll';
 
+let crashListener: ((error: Error) => void) | undefined;
+
+/** Hears of every error that this screen shows. It is no context, since the root's boundary sits above them all. */
+export function onScreenCrash(listener: (error: Error) => void): void {
+  crashListener = listener;
+}
+
 export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
+  useEffect(() => crashListener?.(error), [error]);
   const goHome = () => {
     router.dismissTo('/');
     void retry();
