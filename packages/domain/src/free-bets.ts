@@ -14,3 +14,9 @@ export function freeBetStatus(freeBet: { expiresAt: string; usedBetId: string | 
 export function freeBetProblem(freeBet: Unstamped<FreeBet>): string | null {
   return limitProblem('stake', dec(freeBet.value)) ?? dayProblem(freeBet.expiresAt);
 }
+
+export const HOUR_MS = 3_600_000;
+export const EXPIRING_SOON_HOURS = 72;
+
+export const expiresSoon = (freeBet: { expiresAt: string }, now: Date): boolean =>
+  Date.parse(freeBet.expiresAt) - now.getTime() <= EXPIRING_SOON_HOURS * HOUR_MS;

@@ -15,6 +15,7 @@ export { Segmented } from './basics/segmented';
 export { Stat, StatRow } from './basics/stat';
 export { Tappable } from './basics/tappable';
 export { Txt, type Tone } from './basics/txt';
+export { dateLabel } from './forms/date-label';
 export { DateTimeField } from './forms/date-time-field';
 export { FieldRow } from './forms/field-row';
 export type { Keypad } from './forms/keypads';

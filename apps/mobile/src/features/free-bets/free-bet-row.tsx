@@ -1,0 +1,41 @@
+import { expiresSoon } from '@mbt/domain';
+import { router } from 'expo-router';
+import { money } from '@/features/shared/format';
+import { useAccounts } from '@/features/shared/stored';
+import type { ListedFreeBet } from '@/storage/free-bets';
+import { Row, Tile, type RowProps } from '@/ui';
+import { expiryText } from './expiry-text';
+
+export const STATUS_NAMES = { available: 'Available', used: 'Used', expired: 'Expired' } as const;
+const EXPIRY_WORDS = { available: 'Expires', used: 'Expiry', expired: 'Expired' } as const;
+const STATUS_ICONS = { available: 'gift-outline', used: 'checkmark', expired: 'time-outline' } as const;
+
+const SYNC_ICONS: Record<ListedFreeBet['syncState'], RowProps['titleIcon']> = {
+  synced: undefined,
+  local: { name: 'cloud-offline-outline', label: 'Not synced' },
+  conflict: { name: 'git-compare-outline', label: 'Changed on two devices', tone: 'warning' },
+};
+
+export const openFreeBet = (id: string) => router.push(`/free-bet/${id}`);
+
+export function FreeBetRow({ listed: { freeBet, status, syncState, rejection } }: { listed: ListedFreeBet }) {
+  const account = useAccounts().accountById(freeBet.accountId);
+  const urgent = status === 'available' && expiresSoon(freeBet, new Date());
+  const expiry = `${EXPIRY_WORDS[status]} ${expiryText(freeBet.expiresAt)}`;
+  return (
+    <Row
+      testID="free-bet-row"
+      leading={
+        <Tile icon={STATUS_ICONS[status]} tone={urgent ? 'warning' : status === 'available' ? 'brand' : 'secondary'} />
+      }
+      title={account?.name ?? 'Deleted bookmaker'}
+      titleIcon={SYNC_ICONS[syncState]}
+      subtitle={rejection ? `${expiry}\nThe server refused it: ${rejection}` : expiry}
+      subtitleTone={rejection ? 'error' : urgent ? 'warning' : 'secondary'}
+      value={money(freeBet.value, account?.currency ?? null)}
+      subValue={STATUS_NAMES[status]}
+      chevron
+      onPress={() => openFreeBet(freeBet.id)}
+    />
+  );
+}
