@@ -11,8 +11,18 @@ export default function configure({ config }: ConfigContext & { config: ExpoConf
 
   return withoutUnusedEntitlements({
     ...config,
-    plugins: [...(config.plugins ?? []), ['expo-build-properties', { android: { usesCleartextTraffic } }]],
+    plugins: [
+      ...(config.plugins ?? []),
+      ['expo-build-properties', { android: { usesCleartextTraffic } }],
+      ...googleSignIn(),
+    ],
   });
+}
+
+/** Google's sheet returns to an iPhone app by a URL scheme that is its client id reversed. */
+function googleSignIn(): NonNullable<ExpoConfig['plugins']> {
+  const iosUrlScheme = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID?.split('.').reverse().join('.');
+  return iosUrlScheme ? [['@react-native-google-signin/google-signin', { iosUrlScheme }]] : [];
 }
 
 /** Installed modules ask for these whether or not they are used, and a free Apple account can sign neither. */

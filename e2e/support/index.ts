@@ -1,3 +1,4 @@
 export { expect } from '@playwright/test';
 export { expectAccessible } from './accessibility';
+export { expectSignedIn, fillLogin, newLogin, signIn, signUp, type Login } from './auth';
 export { test } from './fixtures';

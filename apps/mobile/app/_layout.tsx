@@ -1,5 +1,6 @@
+import { SignInGate } from '@/features/auth/sign-in-gate';
 import { reportCrash, startCrashReports } from '@/services/crash-reports';
-import { AppFrame, AppStack, onScreenCrash } from '@/ui';
+import { AppFrame, onScreenCrash } from '@/ui';
 
 export { CrashScreen as ErrorBoundary } from '@/ui';
 
@@ -9,7 +10,7 @@ onScreenCrash(reportCrash);
 export default function RootLayout() {
   return (
     <AppFrame>
-      <AppStack />
+      <SignInGate />
     </AppFrame>
   );
 }

@@ -1,0 +1,35 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BrandField, KeyboardClear, layout, PageScroll, spacing, Txt, useBottomGap } from '@/ui';
+
+type Props = PropsWithChildren<{ title: string; lead: string; tall?: boolean }>;
+
+/** The frame of the screens before sign-in. */
+export function AuthPage({ title, lead, tall, children }: Props) {
+  const paddingBottom = useBottomGap();
+  return (
+    <KeyboardClear>
+      <PageScroll contentContainerStyle={styles.grow}>
+        <BrandField>
+          <View style={[styles.heading, tall && styles.tall]}>
+            <Txt variant="secondary" tone="secondary" weight="semibold">
+              Matched Betting Tracker
+            </Txt>
+            <Txt role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+              {title}
+            </Txt>
+            <Txt tone="secondary">{lead}</Txt>
+          </View>
+        </BrandField>
+        <View style={[layout.page, styles.grow, styles.body, { paddingBottom }]}>{children}</View>
+      </PageScroll>
+    </KeyboardClear>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+  heading: { gap: spacing.sm, paddingTop: spacing.xl, paddingBottom: spacing.md },
+  tall: { paddingTop: 72 },
+  body: { paddingTop: spacing.page },
+});

@@ -1,0 +1,25 @@
+import { passwordProblem } from '@mbt/domain';
+import { router } from 'expo-router';
+import { signIn } from '@/services/auth';
+import { Button, Notice } from '@/ui';
+import { AuthPage } from './auth-page';
+import { CredentialFields } from './credential-fields';
+import { PlatformButtons } from './platform/platform-buttons';
+import { useAuthForm } from './use-auth-form';
+
+export function SignInScreen() {
+  const form = useAuthForm(passwordProblem);
+  const submit = () => {
+    if (form.check()) void form.attempt(() => signIn(form.values));
+  };
+
+  return (
+    <AuthPage title="Sign in" lead="Pick up your bets where you left them.">
+      <CredentialFields form={form} onSubmit={submit} />
+      {form.message && <Notice kind="error" text={form.message} />}
+      <Button label="Sign in" busy={form.busy} onPress={submit} />
+      <PlatformButtons attempt={form.attempt} confirmedAdult={false} />
+      <Button label="New here? Create account" variant="link" onPress={() => router.push('/sign-up')} />
+    </AuthPage>
+  );
+}
