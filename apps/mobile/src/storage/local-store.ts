@@ -39,13 +39,14 @@ async function inTransaction<T>(sql: Sql, work: (sql: Sql) => Promise<T>): Promi
 }
 
 async function migrate(sql: Sql): Promise<void> {
+  // The browser's SQLite has no shared memory, so it can use a write-ahead log only if this comes before the first read.
+  await sql.script('PRAGMA locking_mode = EXCLUSIVE');
   const [{ version } = { version: 0 }] = await sql.all<{ version: number }>(
     'SELECT user_version AS version FROM pragma_user_version',
   );
   if (version > MIGRATIONS.length) throw new NewerDatabase();
-  // The exclusive lock lets the browser's SQLite, which has no shared memory, use a write-ahead log too.
   await sql.script(`
-    PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
+    PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
     PRAGMA temp_store = MEMORY; PRAGMA cache_size = -32000;
   `);
   for (const [index, statements] of MIGRATIONS.entries()) {
