@@ -3,9 +3,10 @@ import { authCommands } from './auth/commands';
 import type { Commands } from './commands/operator';
 import { serveCommands } from './commands/serve';
 import { databaseCommands } from './db/commands';
+import { entitlementCommands } from './entitlement/commands';
 import { rateCommands } from './rates/commands';
 
-const commands: Commands[] = [serveCommands, databaseCommands, authCommands, rateCommands];
+const commands: Commands[] = [serveCommands, databaseCommands, authCommands, entitlementCommands, rateCommands];
 
 const program = new Command('server').description('The Matched Betting Tracker API');
 for (const addCommands of commands) addCommands(program);

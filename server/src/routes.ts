@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { authRoutes } from './auth/routes';
 import type { Context } from './context';
+import { entitlementRoutes } from './entitlement/routes';
 import { healthRoutes } from './http/health';
 import { meRoutes } from './me/routes';
 import { rateRoutes } from './rates/routes';
@@ -11,4 +12,4 @@ export type Routes = (app: FastifyInstance, context: Context) => void;
 export const publicRoutes: Routes[] = [healthRoutes, pageRoutes, authRoutes];
 
 /** These need an access token, and find its owner in `request.userId`. */
-export const userRoutes: Routes[] = [meRoutes, rateRoutes];
+export const userRoutes: Routes[] = [meRoutes, entitlementRoutes, rateRoutes];

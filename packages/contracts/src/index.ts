@@ -2,3 +2,4 @@ export * from './auth';
 export * from './errors';
 export * from './me';
 export * from './rates';
+export * from './entitlement';

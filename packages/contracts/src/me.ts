@@ -1,5 +1,6 @@
 import { REMINDER_LEAD_HOURS, type Settings } from '@mbt/domain';
 import { z } from 'zod';
+import type { Allowance } from './entitlement';
 import { currencyCodeSchema, rateSchema, type RatesReply } from './rates';
 
 const MAX_TYPED_RATES_PER_REQUEST = 500;
@@ -21,6 +22,6 @@ export interface User extends Settings {
   createdAt: string;
 }
 
-export interface MeReply extends User {
+export interface MeReply extends User, Allowance {
   typedRates: RatesReply['rates'];
 }

@@ -26,3 +26,4 @@ export * from './summary/spans';
 export * from './summary/tally';
 export * from './credentials';
 export * from './settings';
+export * from './premium';

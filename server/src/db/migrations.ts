@@ -1,4 +1,5 @@
 import { createAuthTables } from '../auth/tables';
+import { createEntitlementTables } from '../entitlement/tables';
 import { createRateTables } from '../rates/tables';
 import type { Database } from './tables';
 
@@ -6,4 +7,5 @@ import type { Database } from './tables';
 export const migrations: Record<string, (db: Database) => Promise<void>> = {
   'create-auth-tables': createAuthTables,
   'create-rate-tables': createRateTables,
+  'create-entitlement-tables': createEntitlementTables,
 };

@@ -70,7 +70,7 @@ describe.each(databaseKinds)('/me and /rates on %s', (kind) => {
     expect((await alex.request('PATCH', '/me', { id: sam.user.id, homeCurrency: 'USD' })).status).toBe(400);
     await alex.request('PATCH', '/me', { homeCurrency: 'USD', typedRates: [{ ...euro, rate: '2' }] });
     await alex.request('DELETE', '/me', { id: sam.user.id });
-    expect((await sam.request('GET', '/me')).body).toEqual(before);
+    expect((await sam.request('GET', '/me')).body).toEqual({ ...before, entitlement: expect.anything() });
   });
 
   test('deleting a user leaves no row of theirs, ends their tokens and frees the address', async () => {

@@ -1,6 +1,7 @@
 import { mePatchSchema, type MePatch, type MeReply } from '@mbt/contracts';
 import { readUser } from '../auth/users';
 import type { Context } from '../context';
+import { readAllowance } from '../entitlement/allowance';
 import { parseInput } from '../http/parse-input';
 import { listTypedRates, saveTypedRate } from '../rates/store';
 import type { Routes } from '../routes';
@@ -8,6 +9,7 @@ import type { Routes } from '../routes';
 async function describeUser(context: Context, userId: string): Promise<MeReply> {
   return {
     ...(await readUser(context.db, userId)),
+    ...(await readAllowance(context, userId)),
     typedRates: await listTypedRates(context.db, userId),
   };
 }

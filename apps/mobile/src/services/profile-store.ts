@@ -1,4 +1,4 @@
-import type { MeReply, RatesReply } from '@mbt/contracts';
+import type { Allowance, MeReply, RatesReply } from '@mbt/contracts';
 import { DEFAULT_SETTINGS, type Rate, type Settings } from '@mbt/domain';
 import { createStore } from 'zustand/vanilla';
 import { isRefusal, type ApiClient } from './api-client';
@@ -11,6 +11,8 @@ export interface Profile {
   /** Changes that the server has not confirmed. Only these are sent, so other devices' changes stand. */
   unsentSettings: Partial<Settings>;
   unsentRates: Rate[];
+  /** Null until the server has been asked. */
+  allowance: Allowance | null;
 }
 
 export interface KeyValueStorage {
@@ -25,6 +27,7 @@ const BLANK: Profile = {
   fetchedRates: [],
   unsentSettings: {},
   unsentRates: [],
+  allowance: null,
 };
 
 const keyOf = (userId: string) => `profile:${userId}`;
@@ -43,6 +46,12 @@ export function newestRates(rates: Rate[]): Rate[] {
   return [...new Map(oldestFirst.map((rate) => [pairOf(rate), rate])).values()];
 }
 
+/** Stamped by this device's clock, which is the one that will time the days of offline trust. */
+const verifiedNow = ({ entitlement, questionsLeft }: Allowance): Allowance => ({
+  entitlement: { ...entitlement, lastVerifiedAt: new Date().toISOString() },
+  questionsLeft,
+});
+
 /** The server's copy, with whatever was changed here after `sent` left laid over it. */
 function merge(current: Profile, sent: Profile, me: MeReply): Partial<Profile> {
   const confirmed = new Map(Object.entries(sent.unsentSettings));
@@ -55,6 +64,7 @@ function merge(current: Profile, sent: Profile, me: MeReply): Partial<Profile> {
     typedRates: newestRates([...me.typedRates, ...unsentRates]),
     unsentSettings,
     unsentRates,
+    allowance: current.allowance === sent.allowance ? verifiedNow(me) : current.allowance,
   };
 }
 
@@ -105,6 +115,10 @@ export function createProfileStore(client: ApiClient, storage: KeyValueStorage) 
       if (owner === userId) owner = undefined;
       await storage.removeItem(keyOf(userId));
     },
+
+    /** Keeps what the server has just said, in reply to a purchase or a question. */
+    keepAllowance: (userId: string, allowance: Allowance): Promise<void> =>
+      update(userId, () => ({ allowance: verifiedNow(allowance) })),
 
     changeSettings: (patch: Partial<Settings>): Promise<void> =>
       update(owner, ({ settings, unsentSettings }) => ({

@@ -1,0 +1,21 @@
+import { holdsPremium } from '@mbt/domain';
+import { router } from 'expo-router';
+import { useSyncExternalStore } from 'react';
+import { onForeground } from '@/services/connection';
+import { profile } from '@/services/profile';
+import type { PremiumFeature } from './features';
+
+/** For values that follow the clock as well as the profile, and so may change while the app is put away. */
+export function watchAllowance(listener: () => void): () => void {
+  const subscriptions = [profile.store.subscribe(listener), onForeground(listener)];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
+
+const isPremium = () => holdsPremium(profile.store.getState().allowance?.entitlement ?? null, new Date());
+
+/** Right on the first render, since the profile is read from the device before any signed-in screen opens. */
+export const usePremium = (): boolean => useSyncExternalStore(watchAllowance, isPremium);
+
+/** Opens over the current screen, so a form underneath keeps what was typed. */
+export const openPaywall = (feature?: PremiumFeature): void =>
+  router.navigate({ pathname: '/paywall', params: feature && { feature } });

@@ -1,0 +1,51 @@
+import { normaliseEmail } from '@mbt/domain';
+import { InvalidArgumentError } from 'commander';
+import { findUserByEmail } from '../auth/users';
+import { withContext, type Commands } from '../commands/operator';
+import type { Context } from '../context';
+import { daysFromNow, savePremium } from './store';
+
+function readDays(text: string): number {
+  if (!/^[1-9]\d{0,3}$/.test(text)) throw new InvalidArgumentError('Use a whole number from 1 to 9999.');
+  return Number(text);
+}
+
+async function userIdOf({ db }: Context, email: string): Promise<string> {
+  const user = await findUserByEmail(db, normaliseEmail(email));
+  if (!user) throw new Error(`No user has the address ${email}.`);
+  return user.id;
+}
+
+export const entitlementCommands: Commands = (program) => {
+  program
+    .command('grant-premium <email>')
+    .description('give a user premium, in place of any earlier grant')
+    .option('--days <number>', 'how long it lasts (default: no end)', readDays)
+    .action((email: string, { days }: { days?: number }) =>
+      withContext(async (context) => {
+        const expiresAt = days ? daysFromNow(context, days) : null;
+        await savePremium(context, {
+          userId: await userIdOf(context, email),
+          source: 'operator',
+          receipt: null,
+          expiresAt,
+        });
+        console.log(
+          `${email} has premium ${expiresAt ? `until ${new Date(expiresAt).toISOString()}` : 'with no end'}.`,
+        );
+      }),
+    );
+
+  program
+    .command('revoke-premium <email>')
+    .description('return a user to the free tier')
+    .action((email: string) =>
+      withContext(async (context) => {
+        await context.db
+          .deleteFrom('entitlements')
+          .where('userId', '=', await userIdOf(context, email))
+          .execute();
+        console.log(`${email} is on the free tier.`);
+      }),
+    );
+};
