@@ -57,6 +57,8 @@ export function ChartFrame({
   const slot = (width - left) / points.length;
   const x = (index: number) => left + slot * (index + 0.5);
   const labelWidth = textWidth(points.map((point) => point.label));
+  // The last label is nudged in from the edge, so the others leave it room.
+  const labelPitch = labelWidth + Math.max(0, labelWidth - slot) / 2 + spacing.md;
   const touched = points.findIndex((point) => nameOf(point) === touchedLabel);
   const shown = points[touched] ?? last;
 
@@ -111,7 +113,7 @@ export function ChartFrame({
                   </G>
                 ))}
                 {draw({ x, y: axis.y, slot, height: plotHeight, touched: touched < 0 ? undefined : touched })}
-                {labelledIndexes(points.length, (width - left) / (labelWidth + spacing.lg)).map((index) => (
+                {labelledIndexes(points.length, (width - left) / labelPitch).map((index) => (
                   <SvgText
                     key={index}
                     {...axisText}

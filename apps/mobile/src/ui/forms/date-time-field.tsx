@@ -3,10 +3,10 @@ import { useId, useState } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { Button } from '../basics/button';
 import { Tappable } from '../basics/tappable';
-import { Txt } from '../basics/txt';
 import { Sheet } from '../overlays/sheet';
 import { useColors } from '../theme/colors';
 import { dateLabel, type DateTimeFieldProps } from './date-label';
+import { DateText } from './date-text';
 import { describeField, FieldFrame, useFieldBox } from './field-frame';
 
 export function DateTimeField({
@@ -57,9 +57,7 @@ export function DateTimeField({
         onPress={open}
         style={box}
       >
-        <Txt weight={value ? 'semibold' : 'regular'} tone={value ? 'text' : 'secondary'} style={styles.text}>
-          {text}
-        </Txt>
+        <DateText text={text} empty={!value} />
       </Tappable>
       {draft && (
         <Sheet open title={field.label} onClose={() => setDraft(undefined)}>
@@ -85,4 +83,4 @@ export function DateTimeField({
   );
 }
 
-const styles = StyleSheet.create({ text: { flex: 1 }, picker: { alignSelf: 'center' } });
+const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });

@@ -1,11 +1,11 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useId, useState, type CSSProperties } from 'react';
-import { StyleSheet, useColorScheme, View } from 'react-native';
-import { Txt } from '../basics/txt';
+import { useColorScheme, View } from 'react-native';
 import { useColors } from '../theme/colors';
 import { font, radii } from '../theme/tokens';
 import { dateLabel, type DateTimeFieldProps } from './date-label';
+import { DateText } from './date-text';
 import { describeField, FieldFrame, useFieldBox } from './field-frame';
 
 const formats = {
@@ -38,14 +38,7 @@ export function DateTimeField({
   return (
     <FieldFrame {...field} messageId={messageId}>
       <View style={box}>
-        <Txt
-          aria-hidden
-          weight={value ? 'semibold' : 'regular'}
-          tone={value ? 'text' : 'secondary'}
-          style={styles.text}
-        >
-          {value ? dateLabel(value, mode) : placeholder}
-        </Txt>
+        <DateText text={value ? dateLabel(value, mode) : placeholder} empty={!value} />
         <input
           {...aria}
           data-testid={field.testID}
@@ -91,5 +84,3 @@ const cover: CSSProperties = {
   fontFamily: font.fontFamily,
   fontSize: 16,
 };
-
-const styles = StyleSheet.create({ text: { flex: 1 } });

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { PixelRatio, StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
 import { Icon, type IconName } from '../basics/icon';
 import { Tappable } from '../basics/tappable';
 import { Txt, type Tone } from '../basics/txt';
 import { useColors } from '../theme/colors';
 import { spacing } from '../theme/tokens';
+
+const ROOM_FOR_TILE = 350;
+const MIN_TITLE_WIDTH = 96;
 
 export type RowProps = Pick<
   AccessibilityProps,
@@ -49,11 +52,14 @@ export function Row({
   ...rest
 }: RowProps) {
   const colors = useColors();
+  const { width, fontScale } = useWindowDimensions();
+  // Where room is short a tile gives way to the words and the amount. A choice keeps its mark.
+  const cramped = width / fontScale < ROOM_FOR_TILE && Boolean(value) && !rest.role;
   const content = (
     <>
-      {leading}
+      {!cramped && leading}
       <View style={styles.body}>
-        <View style={styles.names}>
+        <View style={[styles.names, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
           <View style={styles.titleLine}>
             <Txt weight={plain ? 'regular' : 'semibold'} tone={titleTone} style={styles.title}>
               {title}
@@ -124,7 +130,7 @@ const styles = StyleSheet.create({
   },
   // The amount keeps its full width, and drops below once the title would be left less than its basis.
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 88 * PixelRatio.getFontScale() },
+  names: { flexGrow: 1, flexShrink: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flexShrink: 1 },
   values: { marginLeft: 'auto', maxWidth: '100%' },

@@ -1,6 +1,7 @@
 import {
   createContext,
   use,
+  useCallback,
   useId,
   useLayoutEffect,
   useState,
@@ -12,6 +13,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { outOfReach } from '../basics/keyboard-support';
 import { layout } from '../screens/layout';
+import { SheetExit } from './sheet-exit';
 
 type Layers = Record<string, ReactNode>;
 
@@ -19,9 +21,14 @@ const LayersContext = createContext<Dispatch<SetStateAction<Layers>>>(() => {
   throw new Error('A Sheet needs a SheetHost above it.');
 });
 
+/** Where a sheet says how tall it stands, for its exit to start from. */
+export const SheetHeightContext = createContext((_height: number) => {});
+
 /** Draws sheets over its children, and puts whatever is under the top one out of reach. */
 export function SheetHost({ children }: PropsWithChildren) {
   const [layers, setLayers] = useState<Layers>({});
+  const [lastHeight, setLastHeight] = useState(0);
+  const forgetHeight = useCallback(() => setLastHeight(0), []);
   const open = Object.entries(layers);
   return (
     <LayersContext value={setLayers}>
@@ -30,9 +37,10 @@ export function SheetHost({ children }: PropsWithChildren) {
       </View>
       {open.map(([id, layer], index) => (
         <View key={id} {...outOfReach(index < open.length - 1)} collapsable={false} style={styles.layer}>
-          {layer}
+          <SheetHeightContext value={setLastHeight}>{layer}</SheetHeightContext>
         </View>
       ))}
+      {open.length === 0 && lastHeight > 0 && <SheetExit height={lastHeight} onGone={forgetHeight} />}
     </LayersContext>
   );
 }

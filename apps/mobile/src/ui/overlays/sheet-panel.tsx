@@ -1,8 +1,8 @@
 import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, useState, type PropsWithChildren } from 'react';
-import { Animated, Keyboard, Platform, Pressable, StyleSheet, TextInput, View } from 'react-native';
+import { use, useEffect, useEffectEvent, useRef, useState, type PropsWithChildren } from 'react';
+import { Animated, Platform, Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../basics/icon-button';
 import { holdOverlay } from '../basics/keyboard-support';
 import { Txt } from '../basics/txt';
@@ -12,6 +12,7 @@ import { useColors } from '../theme/colors';
 import { easeTo } from '../theme/motion';
 import { durations, radii, spacing } from '../theme/tokens';
 import { noOutline } from '../theme/web-styles';
+import { SheetHeightContext } from './sheet-host';
 
 export type SheetContent = PropsWithChildren<{ title: string; subtitle?: string; onClose: () => void }>;
 
@@ -22,20 +23,22 @@ const slide = { duration: durations.sheet, easing: Easing.out(Easing.cubic) };
 export function SheetPanel({ title, subtitle, onClose, children }: SheetContent) {
   const colors = useColors();
   const { top } = useSafeAreaInsets();
+  const windowHeight = useSafeAreaFrame().height;
   const paddingBottom = useBottomGap();
+  const reportHeight = use(SheetHeightContext);
   const dialog = useRef<View>(null);
   const sheet = useRef<BottomSheet>(null);
   const [opacity] = useState(() => new Animated.Value(0));
   const dismiss = useEffectEvent(onClose);
 
   useEffect(() => {
-    if (Platform.OS !== 'web') Keyboard.dismiss();
     easeTo(opacity, 1);
     return holdOverlay(dialog.current, () => dismiss());
   }, [opacity]);
 
   // The owner may keep the sheet open, say to ask about unsaved changes, so a dragged-down sheet comes back.
   const onDraggedDown = () => {
+    reportHeight(0);
     onClose();
     requestAnimationFrame(() => sheet.current?.expand());
   };
@@ -66,10 +69,11 @@ export function SheetPanel({ title, subtitle, onClose, children }: SheetContent)
         keyboardBlurBehavior="restore"
         handleComponent={Handle}
         backgroundComponent={Ground}
+        onChange={(index, position) => index === 0 && reportHeight(windowHeight - position)}
         onClose={onDraggedDown}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[layout.page, { paddingBottom }]}>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
+          <View style={{ backgroundColor: colors.page }}>
             <View style={styles.head}>
               <View style={layout.fill}>
                 <Txt role="heading" aria-level={2} variant="section">
@@ -83,6 +87,8 @@ export function SheetPanel({ title, subtitle, onClose, children }: SheetContent)
               </View>
               <IconButton icon="close" label="Close" onPress={onClose} />
             </View>
+          </View>
+          <View style={[layout.page, { paddingBottom }]}>
             <InputContext value={sheetInput}>{children}</InputContext>
           </View>
         </BottomSheetScrollView>
@@ -115,5 +121,11 @@ const styles = StyleSheet.create({
   },
   handle: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.xs },
   grip: { width: 36, height: 4, borderRadius: 2, opacity: 0.6 },
-  head: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.page,
+    paddingRight: spacing.md,
+    paddingBottom: spacing.sm,
+  },
 });

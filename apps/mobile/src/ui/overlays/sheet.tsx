@@ -1,4 +1,6 @@
 import { useIsFocused } from 'expo-router';
+import { useLayoutEffect } from 'react';
+import { Keyboard } from 'react-native';
 import { SheetLayer } from './sheet-host';
 import { SheetPanel, type SheetContent } from './sheet-panel';
 
@@ -10,6 +12,7 @@ export function Sheet({ open, ...content }: SheetProps) {
 }
 
 function OpenSheet(content: SheetContent) {
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   if (!useIsFocused()) return null;
   return (
     <SheetLayer>

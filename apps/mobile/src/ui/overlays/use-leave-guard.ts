@@ -24,6 +24,7 @@ export function useLeaveGuard(changed: boolean) {
   });
 
   useEffect(() => {
+    if (!changed) released.current = false;
     if (!changed || Platform.OS !== 'web') return;
     const warn = (event: Event) => released.current || event.preventDefault();
     window.addEventListener('beforeunload', warn);

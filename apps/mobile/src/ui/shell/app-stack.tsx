@@ -9,10 +9,12 @@ const screenLayout = ({ children }: PropsWithChildren) => <ScreenBoundary>{child
 /** A headerless stack with its own sheet host, so that sheets see whatever providers wrap it. */
 export function AppStack({ children }: PropsWithChildren) {
   return (
-    <SheetHost>
-      <Stack screenOptions={screenOptions} screenLayout={screenLayout}>
-        {children}
-      </Stack>
-    </SheetHost>
+    <ScreenBoundary>
+      <SheetHost>
+        <Stack screenOptions={screenOptions} screenLayout={screenLayout}>
+          {children}
+        </Stack>
+      </SheetHost>
+    </ScreenBoundary>
   );
 }
