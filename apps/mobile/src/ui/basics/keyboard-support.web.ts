@@ -15,6 +15,11 @@ export function nameEnclosingDialog(node: unknown, name: string): void {
   if (node instanceof HTMLElement) node.closest('[aria-modal]')?.setAttribute('aria-label', name);
 }
 
+/** Focusing a field in a sheet that is still rising scrolls the sheet's clipping box, and nothing would scroll it back. */
+function unscrollClippedBox({ target }: Event) {
+  if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === 'hidden') target.scrollTop = 0;
+}
+
 /** Moves focus into an overlay and calls `dismiss` on Escape, until the returned function is called. */
 export function holdOverlay(node: unknown, dismiss: () => void): () => void {
   if (!(node instanceof HTMLElement)) return () => {};
@@ -26,7 +31,9 @@ export function holdOverlay(node: unknown, dismiss: () => void): () => void {
     if (event.key === 'Escape' && reachable.at(-1) === node) dismiss();
   };
   document.addEventListener('keydown', onKeyDown, true);
+  node.addEventListener('scroll', unscrollClippedBox, true);
   return () => {
+    node.removeEventListener('scroll', unscrollClippedBox, true);
     document.removeEventListener('keydown', onKeyDown, true);
     if (opener instanceof HTMLElement) opener.focus({ preventScroll: true });
   };
