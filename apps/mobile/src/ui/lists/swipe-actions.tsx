@@ -6,6 +6,7 @@ import { Txt } from '../basics/txt';
 import { useColors } from '../theme/colors';
 import { spacing } from '../theme/tokens';
 import { sidewaysTouch } from '../theme/web-styles';
+import { claimTouch } from './claim-touch';
 import { createSwipeController } from './swipe-controller';
 
 const ACTION_WIDTH = 72;
@@ -25,7 +26,7 @@ export function SwipeActions({ actions, children }: PropsWithChildren<{ actions:
       actions.find(({ label }) => label === nativeEvent.actionName)?.onPress(),
   };
   return (
-    <View {...swipe.panHandlers} style={[styles.clip, sidewaysTouch]}>
+    <View ref={claimTouch} {...swipe.panHandlers} style={[styles.clip, sidewaysTouch]}>
       {revealed && (
         <View style={styles.actions}>
           {actions.map(({ label, icon, kind = 'neutral', onPress }) => (
