@@ -73,7 +73,7 @@ export function SheetPanel({ title, subtitle, onClose, children }: SheetContent)
         onClose={onDraggedDown}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
-          <View style={{ backgroundColor: colors.page }}>
+          <View style={[styles.pinned, { backgroundColor: colors.page }]}>
             <View style={styles.head}>
               <View style={layout.fill}>
                 <Txt role="heading" aria-level={2} variant="section">
@@ -119,6 +119,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     pointerEvents: 'none',
   },
+  pinned: { borderTopLeftRadius: radii.tile, borderTopRightRadius: radii.tile },
   handle: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.xs },
   grip: { width: 36, height: 4, borderRadius: 2, opacity: 0.6 },
   head: {
