@@ -1,0 +1,35 @@
+import Constants from 'expo-constants';
+import { useEffect } from 'react';
+import { openServerPage } from '@/services/links';
+import { refreshProfile } from '@/services/profile';
+import { useSession } from '@/services/session';
+import { Group, Icon, Row, SectionTitle, StackScreen } from '@/ui';
+import { MoneySettings } from './money-settings';
+import { ReminderSettings } from './reminder-settings';
+import { UserSettings } from './user-settings';
+
+export function SettingsScreen() {
+  const user = useSession((session) => session.user);
+  useEffect(refreshProfile, []);
+
+  const leavesApp = <Icon name="open-outline" size={18} />;
+  return (
+    <StackScreen title="Settings">
+      <MoneySettings />
+      <ReminderSettings />
+      <SectionTitle small title="About" />
+      <Group>
+        <Row plain role="link" title="Help" trailing={leavesApp} onPress={() => openServerPage('/help')} />
+        <Row
+          plain
+          role="link"
+          title="Terms and privacy"
+          trailing={leavesApp}
+          onPress={() => openServerPage('/terms')}
+        />
+        <Row plain title="Version" value={Constants.expoConfig?.version} valueTone="secondary" />
+      </Group>
+      {user && <UserSettings user={user} />}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { counted } from '@/features/shared/format';
+import { useLocalStore } from '@/features/shared/stored';
+import { UnreachableError } from '@/services/api-client';
+import { deleteUser, signOut } from '@/services/auth';
+import type { SessionUser } from '@/services/session';
+import { countQueued } from '@/storage/outbox';
+import { eraseStoreOf } from '@/storage/user-store';
+import { confirm, Group, Row, SectionTitle, toast } from '@/ui';
+
+function signOutMessage({ bet, account, freeBet }: Awaited<ReturnType<typeof countQueued>>): string {
+  const others = account + freeBet;
+  const unsynced = [bet && counted(bet, 'bet'), others && counted(others, bet ? 'other change' : 'change')].filter(
+    Boolean,
+  );
+  return unsynced.length > 0
+    ? `Not synced yet: ${unsynced.join(' and ')}. Everything stays on this device, and syncs when you next sign in here.`
+    : 'Your bets are synced, and will be here when you sign in again.';
+}
+
+const explain = (error: Error) =>
+  error instanceof UnreachableError ? `${error.message}. Try again when you are online.` : error.message;
+
+export function UserSettings({ user }: { user: SessionUser }) {
+  const store = useLocalStore();
+  const [deleting, setDeleting] = useState(false);
+
+  async function askToSignOut() {
+    const message = signOutMessage(await store.read(countQueued));
+    if (await confirm({ title: 'Sign out?', message, confirmLabel: 'Sign out' })) await signOut();
+  }
+
+  async function askToDelete() {
+    const agreed = await confirm({
+      title: 'Delete your account?',
+      message: `This removes ${user.email} and all of its bets, accounts and free bets, from the server and from this device. It cannot be undone.`,
+      confirmLabel: 'Delete everything',
+      destructive: true,
+    });
+    if (!agreed) return;
+    setDeleting(true);
+    await deleteUser(user.id).finally(() => setDeleting(false));
+    await eraseStoreOf(user.id);
+    toast.saved('Account deleted');
+  }
+
+  const attempt = (action: () => Promise<void>, failure: string) => () =>
+    action().catch((error: Error) => toast.failed(failure, explain(error)));
+
+  return (
+    <>
+      <SectionTitle small title={`Signed in as ${user.email}`} />
+      <Group>
+        <Row plain title="Sign out" titleTone="brand" onPress={attempt(askToSignOut, 'Could not sign out')} />
+        <Row
+          plain
+          title={deleting ? 'Deleting…' : 'Delete account'}
+          titleTone="error"
+          disabled={deleting}
+          onPress={attempt(askToDelete, 'Could not finish deleting')}
+        />
+      </Group>
+    </>
+  );
+}
