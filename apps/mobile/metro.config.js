@@ -9,5 +9,9 @@ config.cacheVersion = JSON.stringify(
     .filter(([name, value]) => name.startsWith('EXPO_PUBLIC_') && name !== 'EXPO_PUBLIC_PROJECT_ROOT' && value)
     .sort(),
 );
+// A module then runs when it is first used, so start-up pays only for the first screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 module.exports = config;
