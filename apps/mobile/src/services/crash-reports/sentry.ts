@@ -1,12 +1,12 @@
 import { captureException, init } from '@sentry/react-native';
 import { Platform } from 'react-native';
-import { version } from '../../../package.json';
+import { expo as app } from '../../../app.json';
 import { redactEvent } from './redact-event';
 
 export function startSentry(dsn: string): (error: unknown) => void {
   init({
     dsn,
-    release: `matched-betting-tracker@${version}`,
+    release: `${app.slug}@${app.version}`,
     // The native SDKs send their own events and breadcrumbs, which never pass through `beforeSend`.
     enableNative: false,
     enableNativeNagger: false,
