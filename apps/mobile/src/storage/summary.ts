@@ -39,3 +39,5 @@ export async function readTotals<By extends Split = never>(
     spans.flatMap(({ scope, first, last }) => [scope, first, last, ...filterParams]),
   );
 }
+
+export type ReadTotals = <By extends Split = never>(query: SummaryQuery<By>) => Promise<SplitTotals<By>[]>;

@@ -1,5 +1,1 @@
-import { TabScreen } from '@/ui';
-
-export default function DashboardRoute() {
-  return <TabScreen title="Dashboard" />;
-}
+export { DashboardScreen as default } from '@/features/dashboard/overview/dashboard-screen';

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useColors } from '../theme/colors';
 import { spacing, typeScale } from '../theme/tokens';
+import { Tappable } from './tappable';
 import { Txt, type Tone } from './txt';
 
 // Sign, symbol, whole units, then the pence with any symbol that follows them.
@@ -18,19 +19,22 @@ type Props = {
   quietPence?: boolean;
   /** A control beside the figure. It drops below when the figure needs the room. */
   trailing?: ReactNode;
+  onPress?: () => void;
   testID?: string;
 };
 
-export function BigFigure({ value, tone = 'text', quietPence = true, trailing, testID }: Props) {
+export function BigFigure({ value, tone = 'text', quietPence = true, trailing, onPress, testID }: Props) {
   const colors = useColors();
   const [width, setWidth] = useState(Infinity);
   const [, sign, symbol, whole = value, pence] = AMOUNT.exec(value) ?? [];
   const quiet = tone === 'text' && { color: colors.secondary };
   const ems = emWidth(value);
   const fontSize = Math.min(typeScale.figure.fontSize, Math.floor(width / ems));
+  const Box = onPress ? Tappable : View;
   return (
     <View style={styles.line}>
-      <View
+      <Box
+        {...(onPress && { onPress })}
         style={[styles.figure, { flexBasis: ems * 32 }]}
         onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
       >
@@ -40,7 +44,7 @@ export function BigFigure({ value, tone = 'text', quietPence = true, trailing, t
           {whole}
           <Text style={quietPence && quiet}>{pence}</Text>
         </Txt>
-      </View>
+      </Box>
       {trailing}
     </View>
   );

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { useColors } from '../theme/colors';
 import { radii, spacing } from '../theme/tokens';
 import type { Action } from './button';
@@ -7,7 +7,8 @@ import { Icon, type IconName } from './icon';
 import { Tappable } from './tappable';
 import { Txt } from './txt';
 
-type Props = Action & { active?: boolean; icon?: IconName | null; testID?: string };
+type Props = Action &
+  Pick<AccessibilityProps, 'role' | 'aria-checked'> & { active?: boolean; icon?: IconName | null; testID?: string };
 
 export function Chip({ label, accessibilityLabel, active, icon = 'chevron-down', ...rest }: Props) {
   const colors = useColors();

@@ -1,0 +1,37 @@
+import { coveredDays, daysIn, isShort, monthlySpans, monthsIn, trendScope, type Totals } from '@mbt/domain';
+import type { ReadTotals } from '@/storage/summary';
+import type { ProfitFilter } from '../filter/profit-filter';
+
+export interface Period {
+  /** A day or a month. */
+  period: string;
+  totals: Totals[];
+}
+
+/** Oldest first, with empty periods filled in. Both are empty when no bet has settled. */
+export interface Trend {
+  months: Period[];
+  /** Only for a short range. */
+  days: Period[] | null;
+}
+
+function spread<T extends Totals>(periods: string[], totals: T[], periodOf: (cell: T) => string): Period[] {
+  const byPeriod = new Map(periods.map((period): [string, Totals[]] => [period, []]));
+  for (const cell of totals) byPeriod.get(periodOf(cell))?.push(cell);
+  return [...byPeriod].map(([period, cells]) => ({ period, totals: cells }));
+}
+
+export async function readTrend(read: ReadTotals, filter: ProfitFilter, accountId?: string): Promise<Trend> {
+  const { range, type, today } = filter;
+  const monthly = await read({ spans: monthlySpans(range, trendScope(accountId)), type, accountId, by: ['month'] });
+  const settledMonths = monthly.filter((cell) => cell.settled).map((cell) => cell.month);
+  const covered = coveredDays(range, settledMonths.sort(), today);
+  if (!covered) return { months: [], days: null };
+  const months = spread(monthsIn(covered), monthly, (cell) => cell.month);
+  if (!isShort(covered)) return { months, days: null };
+  // A bet settled in a time zone that is ahead can belong to tomorrow, so the days are read to the range's own end.
+  const spans = [{ scope: 'day' as const, first: covered.from, last: range.to ?? '9' }];
+  const daily = await read({ spans, type, accountId, by: ['day'] });
+  const to = daily.reduce((last, { day, settled }) => (settled && day > last ? day : last), covered.to);
+  return { months, days: spread(daysIn({ ...covered, to }), daily, (cell) => cell.day) };
+}
