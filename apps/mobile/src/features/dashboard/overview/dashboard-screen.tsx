@@ -1,6 +1,7 @@
 import { addAmounts, combinedProfit, type Figure } from '@mbt/domain';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
+import { ExpiringFreeBets } from '@/features/free-bets/expiring';
 import { BrandScreen, EmptyState, Notice } from '@/ui';
 import { usePurse } from '../figures/purse';
 import { betsUnder, choose, hasDates, NO_FILTER, useProfitFilter } from '../filter/profit-filter';
@@ -41,6 +42,7 @@ function Report({ overview }: { overview: Overview }) {
       )}
       <TrendChart running title="Profit over time" trend={trend} figure={total} purse={purse} />
       <Standings overview={overview} />
+      <ExpiringFreeBets />
       <MonthTable months={trend.months} figure={total} purse={purse} />
     </>
   );

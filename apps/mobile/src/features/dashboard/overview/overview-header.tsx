@@ -1,5 +1,6 @@
 import { amountsOf, countOf, type Figure } from '@mbt/domain';
 import { router } from 'expo-router';
+import { useExpiringFreeBets } from '@/features/free-bets/expiring';
 import { counted } from '@/features/shared/format';
 import { BrandField, IconButton, Stat, StatRow } from '@/ui';
 import { openBets } from '../drill-down/links';
@@ -12,6 +13,7 @@ import type { Overview } from './read-overview';
 function Figures({ overview }: { overview: Overview }) {
   const { filter } = overview;
   const purse = usePurse();
+  const expiring = useExpiringFreeBets();
   const total: Figure = { sum: 'profit', bets: betsUnder(filter) };
   const month: Figure = { sum: 'profit', bets: betsUnder({ ...filter, range: overview.month }) };
   const pending = betsUnder(filter, 'pending');
@@ -36,6 +38,12 @@ function Figures({ overview }: { overview: Overview }) {
           label={hasDates(filter) ? 'Pending, any date' : 'Pending'}
           value={counted(countOf(overview.pending, pending), 'bet')}
           onPress={() => openBets({ bets: pending })}
+        />
+        <Stat
+          testID="expiring-count"
+          label="Expiring in 72 h"
+          value={counted(expiring.length, 'free bet')}
+          onPress={() => router.navigate('/free-bets')}
         />
       </StatRow>
     </>

@@ -25,7 +25,7 @@ export function Standings({ overview: { decided, pending } }: { overview: Overvi
   const home = usePurse();
   const [sorting, setSorting] = useState(false);
   const byLastBet = order === 'lastBet';
-  const lastBetDays = useStored(['lastBetDays', byLastBet], async (sql) => (byLastBet ? readLastBetDays(sql) : {}));
+  const lastBetDays = useStored(['lastBetDays', byLastBet], async (sql) => (byLastBet ? readLastBetDays(sql) : null));
   const standings = useMemo(() => standingsOf(accounts, decided, pending), [accounts, decided, pending]);
   const ranked = rankStandings(standings, {
     order,

@@ -1,5 +1,6 @@
 import { addAmounts, amountsOf, currencySymbol, type Amounts, type Figure } from '@mbt/domain';
 import { useMemo } from 'react';
+import { PremiumOnly } from '@/features/premium/premium-only';
 import { decimalMark, money, signedMoney } from '@/features/shared/format';
 import { Card } from '@/ui';
 import { BarChart } from '@/ui/charts/bar-chart';
@@ -52,15 +53,17 @@ export function TrendChart({ title, trend, figure, purse, running }: Props) {
   if (!points.length) return null;
   const Chart = running ? LineChart : BarChart;
   return (
-    <Card title={title}>
-      <Chart
-        testID="profit-chart"
-        label={title}
-        points={points}
-        height={124}
-        format={(pennies) => signedMoney(pennies, purse.currency)}
-        formatTick={(pennies) => tickText(pennies, purse.currency)}
-      />
-    </Card>
+    <PremiumOnly feature="charts">
+      <Card title={title}>
+        <Chart
+          testID="profit-chart"
+          label={title}
+          points={points}
+          height={124}
+          format={(pennies) => signedMoney(pennies, purse.currency)}
+          formatTick={(pennies) => tickText(pennies, purse.currency)}
+        />
+      </Card>
+    </PremiumOnly>
   );
 }
