@@ -119,5 +119,5 @@ test('deleting the account needs the server, clears the device and signs out the
   await expect(page.getByText('Wrong email or password')).toBeVisible();
 
   await tablet.reload();
-  await expect(signInHeading(tablet)).toBeVisible();
+  await expect(tablet.getByText('You were signed out')).toBeVisible();
 });

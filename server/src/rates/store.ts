@@ -1,8 +1,6 @@
-import type { RatesReply } from '@mbt/contracts';
+import type { Rate } from '@mbt/domain';
 import type { Database } from '../db/tables';
 import type { RateRow } from './tables';
-
-type Rate = RatesReply['rates'][number];
 
 const toRow = ({ from, to, rate, asOf }: Rate): RateRow => ({
   fromCurrency: from,

@@ -15,4 +15,8 @@ function findApiUrl(): string {
 
 export const apiUrl = findApiUrl();
 
-export const api = createApiClient({ baseUrl: apiUrl, tokens, onSignedOut: showSignedOut });
+export const api = createApiClient({
+  baseUrl: apiUrl,
+  tokens,
+  onSignedOut: () => showSignedOut({ endedByServer: true }),
+});

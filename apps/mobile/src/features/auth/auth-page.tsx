@@ -1,17 +1,21 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BrandField, KeyboardClear, layout, PageScroll, spacing, Txt, useBottomGap } from '@/ui';
+
+const SMALL_PHONE_HEIGHT = 640;
 
 type Props = PropsWithChildren<{ title: string; lead: string; tall?: boolean }>;
 
 /** The frame of the screens before sign-in. */
 export function AuthPage({ title, lead, tall, children }: Props) {
   const paddingBottom = useBottomGap();
+  const spareHeight = Math.max(0, useWindowDimensions().height - SMALL_PHONE_HEIGHT);
+  const paddingTop = spacing.xs + spareHeight * (tall ? 0.6 : 0.1);
   return (
     <KeyboardClear>
       <PageScroll contentContainerStyle={styles.grow}>
         <BrandField>
-          <View style={[styles.heading, tall && styles.tall]}>
+          <View style={[styles.heading, { paddingTop }]}>
             <Txt variant="secondary" tone="secondary" weight="semibold">
               Matched Betting Tracker
             </Txt>
@@ -29,7 +33,6 @@ export function AuthPage({ title, lead, tall, children }: Props) {
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
-  heading: { gap: spacing.sm, paddingTop: spacing.xl, paddingBottom: spacing.md },
-  tall: { paddingTop: 72 },
+  heading: { gap: spacing.sm, paddingBottom: spacing.md },
   body: { paddingTop: spacing.page },
 });

@@ -13,7 +13,7 @@ export function IntroScreen() {
   return (
     <AuthPage
       tall
-      title="Every bet, to the penny"
+      title={'Every bet,\nto the penny'}
       lead="Calculators and a profit tracker for matched and value betting."
     >
       <Group>

@@ -1,6 +1,7 @@
 import { passwordProblem } from '@mbt/domain';
 import { router } from 'expo-router';
 import { signIn } from '@/services/auth';
+import { useSession } from '@/services/session';
 import { Button, Notice } from '@/ui';
 import { AuthPage } from './auth-page';
 import { CredentialFields } from './credential-fields';
@@ -9,12 +10,14 @@ import { useAuthForm } from './use-auth-form';
 
 export function SignInScreen() {
   const form = useAuthForm(passwordProblem);
+  const endedByServer = useSession((session) => session.endedByServer);
   const submit = () => {
     if (form.check()) void form.attempt(() => signIn(form.values));
   };
 
   return (
     <AuthPage title="Sign in" lead="Pick up your bets where you left them.">
+      {endedByServer && <Notice text="You were signed out. Sign in again to carry on where you left off." />}
       <CredentialFields form={form} onSubmit={submit} />
       {form.message && <Notice kind="error" text={form.message} />}
       <Button label="Sign in" busy={form.busy} onPress={submit} />
