@@ -18,8 +18,9 @@ function matchesLockFile() {
 
 function npm(command) {
   console.error('Installing dependencies. The first time takes a few minutes.');
-  // `npm pack` and `npm install -g` pass their own settings down through the environment; these flags undo them.
-  const flags = '--include=dev --global=false --location=project --prefix=. --dry-run=false --no-audit --no-fund';
+  // An outer npm passes down settings such as --global, --dry-run and --silent; these flags undo them.
+  const flags =
+    '--include=dev --global=false --location=project --prefix=. --dry-run=false --loglevel=error --no-audit --no-fund';
   const { status } = spawnSync(`npm ${command} ${flags}`, { cwd: root, shell: true, stdio: ['ignore', 2, 2] });
   if (status !== 0) process.exit(status ?? 1);
 }
