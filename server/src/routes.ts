@@ -5,6 +5,8 @@ import { entitlementRoutes } from './entitlement/routes';
 import { healthRoutes } from './http/health';
 import { meRoutes } from './me/routes';
 import { rateRoutes } from './rates/routes';
+import { summaryRoutes } from './summaries/routes';
+import { syncRoutes } from './sync/routes';
 import { pageRoutes } from './web/pages';
 
 export type Routes = (app: FastifyInstance, context: Context) => void;
@@ -12,4 +14,4 @@ export type Routes = (app: FastifyInstance, context: Context) => void;
 export const publicRoutes: Routes[] = [healthRoutes, pageRoutes, authRoutes];
 
 /** These need an access token, and find its owner in `request.userId`. */
-export const userRoutes: Routes[] = [meRoutes, entitlementRoutes, rateRoutes];
+export const userRoutes: Routes[] = [meRoutes, entitlementRoutes, rateRoutes, syncRoutes, summaryRoutes];

@@ -2,11 +2,17 @@ import type { Kysely } from 'kysely';
 import type { AuthTables } from '../auth/tables';
 import type { EntitlementTables } from '../entitlement/tables';
 import type { RateTables } from '../rates/tables';
+import type { SummaryTables } from '../summaries/tables';
+import type { SyncTables } from '../sync/tables';
 
 /**
  * Each folder declares its own tables. So that one query suits both databases, flags are 0 or 1, times are
  * milliseconds in a bigint, and decimals and JSON are text. Names are camelCase here and snake_case in SQL.
  */
-export type Tables = { migrations: { name: string } } & AuthTables & EntitlementTables & RateTables;
+export type Tables = { migrations: { name: string } } & AuthTables &
+  EntitlementTables &
+  RateTables &
+  SyncTables &
+  SummaryTables;
 
 export type Database = Kysely<Tables>;

@@ -1,4 +1,5 @@
 import { StoreGate } from '@/features/shared/store-gate';
+import { SyncEngine } from '@/features/sync/sync-engine';
 import { AppStack } from '@/ui';
 
 // A screen opened by a link or a reload still has the tabs to go back to.
@@ -7,6 +8,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function SignedInLayout() {
   return (
     <StoreGate>
+      <SyncEngine />
       <AppStack />
     </StoreGate>
   );

@@ -39,10 +39,16 @@ export const MIGRATIONS = [
   CREATE INDEX emptyCells ON summary (scope) WHERE settled + voided + pending = 0;
 
   CREATE TABLE outbox (
-    entity TEXT NOT NULL, id TEXT NOT NULL, changeId TEXT NOT NULL, baseUpdatedAt TEXT, rejection TEXT,
+    entity TEXT NOT NULL, id TEXT NOT NULL, changeId TEXT NOT NULL, baseUpdatedAt TEXT, lostCheckpoint TEXT,
+    rejection TEXT, serverRecord TEXT,
     PRIMARY KEY (entity, id)
   );
-  CREATE TABLE conflicts (entity TEXT NOT NULL, id TEXT NOT NULL, record TEXT NOT NULL, PRIMARY KEY (entity, id));
+  CREATE INDEX rejectedChanges ON outbox (entity) WHERE rejection IS NOT NULL;
+  CREATE TABLE conflicts (
+    entity TEXT NOT NULL, id TEXT NOT NULL, changeId TEXT NOT NULL, reason TEXT NOT NULL, record TEXT NOT NULL,
+    dismissed INTEGER NOT NULL DEFAULT 0,
+    PRIMARY KEY (entity, id, changeId)
+  );
 
   CREATE TABLE remembered (name TEXT PRIMARY KEY, value TEXT NOT NULL);
   `,

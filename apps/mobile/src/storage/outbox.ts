@@ -14,7 +14,7 @@ export interface SyncStatus {
 /** The columns of a `SyncStatus`, for a query over the table that has this alias. */
 export function syncColumns(entity: Entity, alias: string): string {
   const match = `entity = '${entity}' AND id = ${alias}.id`;
-  return `CASE WHEN EXISTS (SELECT 1 FROM conflicts WHERE ${match}) THEN 'conflict'
+  return `CASE WHEN EXISTS (SELECT 1 FROM conflicts WHERE ${match} AND NOT dismissed) THEN 'conflict'
       WHEN EXISTS (SELECT 1 FROM outbox WHERE ${match}) THEN 'local' ELSE 'synced' END AS syncState,
     (SELECT rejection FROM outbox WHERE ${match}) AS rejection`;
 }
@@ -36,7 +36,7 @@ export async function putChange<E extends Entity>(
   await putRecords(sql, entity, [record]);
   await sql.run(
     `INSERT INTO outbox (entity, id, changeId, baseUpdatedAt) VALUES (?, ?, ?, ?)
-     ON CONFLICT DO UPDATE SET changeId = excluded.changeId, rejection = NULL`,
+     ON CONFLICT DO UPDATE SET changeId = excluded.changeId, lostCheckpoint = NULL, rejection = NULL`,
     [entity, record.id, newId(), previous?.updatedAt ?? null],
   );
   return record;

@@ -1,0 +1,52 @@
+import type { ServerCopy } from '@mbt/contracts';
+import { ENTITIES, type Entity, type RecordOf } from '@mbt/domain';
+import { putRecords } from '@/storage/records';
+import { insertRows, type Sql } from '@/storage/sql';
+
+const AMONG = 'entity = ? AND id IN (SELECT value FROM json_each(?))';
+
+/** The server adds a free bet's status for other clients. Here it follows from the bets and the clock. */
+function withoutDerived(record: RecordOf[Entity]): RecordOf[Entity] {
+  if (!('expiresAt' in record)) return record;
+  const { id, updatedAt, deleted, accountId, value, expiresAt } = record;
+  return { id, updatedAt, deleted, accountId, value, expiresAt };
+}
+
+async function takeInEntity(sql: Sql, entity: Entity, copies: ServerCopy[]): Promise<void> {
+  const among = [entity, JSON.stringify(copies.map(({ record }) => record.id))];
+  const waiting = await sql.all<{ id: string }>(`SELECT id FROM outbox WHERE ${AMONG}`, among);
+  const queued = new Set(waiting.map(({ id }) => id));
+  const records = copies.map(({ record }) => withoutDerived(record));
+  await putRecords(
+    sql,
+    entity,
+    records.filter(({ id }) => !queued.has(id)),
+  );
+  for (const record of records.filter(({ id }) => queued.has(id))) {
+    await sql.run('UPDATE outbox SET serverRecord = ? WHERE entity = ? AND id = ?', [
+      JSON.stringify(record),
+      entity,
+      record.id,
+    ]);
+  }
+
+  await sql.run(`DELETE FROM conflicts WHERE ${AMONG} AND NOT dismissed`, among);
+  const conflicts = copies.flatMap(({ rivals = [] }) =>
+    rivals.map(({ changeId, reason, record }) => ({
+      entity,
+      id: record.id,
+      changeId,
+      reason,
+      record: JSON.stringify(record),
+    })),
+  );
+  await insertRows(sql, 'conflicts', conflicts, 'DO NOTHING');
+}
+
+/** Stores the server's copies. A record with a change still queued stays as it is, for the server to judge. */
+export async function takeIn(sql: Sql, copies: ServerCopy[]): Promise<void> {
+  for (const entity of ENTITIES) {
+    const ofEntity = copies.filter((copy) => copy.entity === entity);
+    if (ofEntity.length) await takeInEntity(sql, entity, ofEntity);
+  }
+}

@@ -1,0 +1,101 @@
+import { accountSchema, betSchema, freeBetSchema, type PushedBet } from '@mbt/contracts';
+import {
+  accountProblem,
+  BET_TYPES,
+  betProblem,
+  dec,
+  freeBetProblem,
+  NO_FIGURES,
+  placeStakes,
+  priceBet,
+  type Account,
+  type Bet,
+  type BetEntry,
+  type Entity,
+  type RecordOf,
+} from '@mbt/domain';
+import { ApiError } from '../http/errors';
+import { parseInput } from '../http/parse-input';
+
+export type AccountById = (id: string) => Account | undefined;
+
+export function rejectIf(problem: string | null): void {
+  if (problem) throw new ApiError('invalid_request', problem);
+}
+
+/** The chance of winning at which a value bet has the stated expected profit. */
+function impliedProbability({ backStake, backOdds, commission, expectedProfit }: PushedBet): string | null {
+  if (backStake === null || backOdds === null || expectedProfit === null) return null;
+  const winnings = dec(backStake)
+    .times(dec(backOdds).minus(1))
+    .times(dec(1).minus(commission ?? 0));
+  return dec(expectedProfit).plus(backStake).div(winnings.plus(backStake)).toDecimalPlaces(12).toString();
+}
+
+/** Fills in what a client may leave out. */
+function completeBet(pushed: PushedBet, accountById: AccountById, stored?: Bet): BetEntry {
+  const { status, expectedProfit, actualProfit, updatedAt, deleted, ...given } = pushed;
+  const { inputs, hasLegs } = BET_TYPES[pushed.type];
+  const currencyAt = (side: string, id: string) => {
+    const currency = accountById(id)?.currency;
+    if (!currency) throw new ApiError('invalid_request', `The ${side} account does not exist`);
+    return currency;
+  };
+  const eventDay = pushed.eventDay ?? pushed.eventDate.slice(0, 10);
+  const outcome = pushed.outcome ?? (status === 'void' ? 'void' : null);
+  return {
+    ...given,
+    commission: pushed.commission ?? NO_FIGURES.commission,
+    probability: pushed.probability ?? (inputs.includes('probability') ? impliedProbability(pushed) : null),
+    method: pushed.method ?? (hasLegs ? 'level' : null),
+    legs: (pushed.legs ?? []).sort((a, b) => a.legIndex - b.legIndex).map(({ legIndex, ...leg }) => leg),
+    backCurrency: pushed.backCurrency ?? currencyAt('back', pushed.backAccountId),
+    layCurrency: pushed.layCurrency ?? (pushed.layAccountId && currencyAt('lay', pushed.layAccountId)),
+    eventDate: new Date(pushed.eventDate).toISOString(),
+    eventDay,
+    createdAt: pushed.createdAt ?? stored?.createdAt ?? updatedAt,
+    outcome,
+    settledDay: pushed.settledDay ?? (outcome && (stored?.settledDay ?? eventDay)),
+  };
+}
+
+/** A stake that was left out follows its suggestion, provided that the rest of the bet is sound. */
+function withSuggestedStakes(entry: BetEntry): BetEntry {
+  const missing = BET_TYPES[entry.type].suggests.filter((key) => entry[key] === null);
+  if (!missing.length || entry.layAccountId === null) return entry;
+  rejectIf(betProblem({ ...entry, ...Object.fromEntries(missing.map((key) => [key, '1'])) }));
+  return placeStakes(entry);
+}
+
+function statedResultProblem({ status, actualProfit }: PushedBet, priced: Bet): string | null {
+  if (status && status !== priced.status) return `The status is ${status}, but the outcome makes it ${priced.status}`;
+  if (actualProfit === null) return null;
+  if (priced.actualProfit === null) return 'A pending bet has no actual profit';
+  // Less than a penny out is the same figure before rounding.
+  if (dec(actualProfit).minus(priced.actualProfit).abs().lt('0.01')) return null;
+  return `The actual profit is ${actualProfit}, but this outcome gives ${priced.actualProfit}. To record another amount, send backOverride or layOverride`;
+}
+
+type Reader<E extends Entity> = (input: unknown, accountById: AccountById, stored?: RecordOf[E]) => RecordOf[E];
+
+/** Each makes a whole, valid record of what was pushed, or throws the reason why it cannot. */
+export const READERS: { [E in Entity]: Reader<E> } = {
+  account(input) {
+    const account = parseInput(accountSchema, input);
+    rejectIf(accountProblem(account));
+    return account;
+  },
+  freeBet(input) {
+    const freeBet = parseInput(freeBetSchema, input);
+    rejectIf(freeBetProblem(freeBet));
+    return freeBet;
+  },
+  bet(input, accountById, stored) {
+    const pushed = parseInput(betSchema, input);
+    const entry = withSuggestedStakes(completeBet(pushed, accountById, stored));
+    rejectIf(betProblem(entry));
+    const bet = { ...priceBet(entry), updatedAt: pushed.updatedAt, deleted: pushed.deleted };
+    rejectIf(statedResultProblem(pushed, bet));
+    return bet;
+  },
+};
