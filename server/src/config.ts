@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { ASSISTANT_LIMITS } from '@mbt/domain';
 import envPaths from 'env-paths';
 import { z } from 'zod';
 
@@ -28,6 +29,10 @@ const settingsSchema = z.object({
   REQUESTS_PER_MINUTE: count(3000),
   AUTH_REQUESTS_PER_MINUTE: count(600),
   SIGN_IN_ATTEMPTS: count(10),
+  ASSISTANT_URL: webAddress.optional(),
+  ASSISTANT_MODEL: z.string().optional(),
+  ASSISTANT_API_KEY: z.string().optional(),
+  ASSISTANT_TIMEOUT_SECONDS: z.coerce.number().positive().max(ASSISTANT_LIMITS.seconds).default(60),
   HELP_URL: webAddress.optional(),
   TERMS_URL: webAddress.optional(),
   APPLE_CLIENT_IDS: commaList,

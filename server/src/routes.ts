@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { assistantRoutes } from './assistant/routes';
 import { authRoutes } from './auth/routes';
 import type { Context } from './context';
 import { entitlementRoutes } from './entitlement/routes';
@@ -14,4 +15,11 @@ export type Routes = (app: FastifyInstance, context: Context) => void;
 export const publicRoutes: Routes[] = [healthRoutes, pageRoutes, authRoutes];
 
 /** These need an access token, and find its owner in `request.userId`. */
-export const userRoutes: Routes[] = [meRoutes, entitlementRoutes, rateRoutes, syncRoutes, summaryRoutes];
+export const userRoutes: Routes[] = [
+  meRoutes,
+  entitlementRoutes,
+  assistantRoutes,
+  rateRoutes,
+  syncRoutes,
+  summaryRoutes,
+];

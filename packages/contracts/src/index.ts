@@ -6,3 +6,4 @@ export * from './entitlement';
 export * from './records';
 export * from './summaries';
 export * from './sync';
+export * from './assistant';

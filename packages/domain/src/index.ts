@@ -30,3 +30,4 @@ export * from './summary/tally';
 export * from './credentials';
 export * from './settings';
 export * from './premium';
+export * from './assistant';

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { FREE_TIER, questionDay } from '@mbt/domain';
+import { setTimeout as pause } from 'node:timers/promises';
+import { ASSISTANT_LIMITS, FREE_TIER, questionDay } from '@mbt/domain';
 import type { Context } from '../context';
 
 /** Longer than any answer takes. A server that dies while answering gives the question back after this. */
-const HOLD_MS = 3 * 60_000;
+const HOLD_MS = (ASSISTANT_LIMITS.seconds + 10) * 1000;
+const RETRY_MS = 100;
 
 export interface QuestionClaim {
   count(): Promise<unknown>;
@@ -25,7 +27,7 @@ export async function questionsLeftToday({ db, now }: Context, userId: string): 
  * Takes one of today's numbered places, or returns null if none is free. The table's key lets only one request
  * have each place, whichever instance it reached.
  */
-export async function claimQuestion({ db, now }: Context, userId: string): Promise<QuestionClaim | null> {
+async function takePlace({ db, now }: Context, userId: string): Promise<QuestionClaim | null> {
   const [day, time, claimId] = [questionDay(now()), now().getTime(), randomUUID()];
   const usersQuestions = db.deleteFrom('questions').where('userId', '=', userId);
   await usersQuestions.where((eb) => eb('day', '<', day).or('heldUntil', '<=', time)).execute();
@@ -48,6 +50,20 @@ export async function claimQuestion({ db, now }: Context, userId: string): Promi
           .execute(),
       giveBack: () => usersQuestions.where('claimId', '=', claimId).execute(),
     };
+  }
+  return null;
+}
+
+/** Null once today's questions are used. While the last are still being answered it waits, as one may come back. */
+export async function claimQuestion(
+  context: Context,
+  userId: string,
+  signal: AbortSignal,
+): Promise<QuestionClaim | null> {
+  while ((await questionsLeftToday(context, userId)) > 0) {
+    const claim = await takePlace(context, userId);
+    if (claim) return claim;
+    await pause(RETRY_MS, undefined, { signal });
   }
   return null;
 }
