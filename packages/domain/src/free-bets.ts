@@ -1,6 +1,7 @@
 import { dayProblem } from './days';
 import { dec } from './numbers/decimal';
 import { limitProblem } from './numbers/limits';
+import { readNumber, type DecimalMark, type Reading } from './numbers/typed-numbers';
 import type { FreeBet, Unstamped } from './records';
 
 export type FreeBetStatus = 'available' | 'used' | 'expired';
@@ -9,6 +10,14 @@ export type FreeBetStatus = 'available' | 'used' | 'expired';
 export function freeBetStatus(freeBet: { expiresAt: string; usedBetId: string | null }, now: Date): FreeBetStatus {
   if (freeBet.usedBetId) return 'used';
   return Date.parse(freeBet.expiresAt) <= now.getTime() ? 'expired' : 'available';
+}
+
+/** A free bet's value becomes a stake, so it has a stake's limits. */
+export function readFreeBetValue(typed: string, mark: DecimalMark): Reading {
+  const reading = readNumber('stake', typed, mark);
+  if (!reading.problem) return reading;
+  const message = reading.problem.message.replace('Stake', 'Value').replace('stake', 'value');
+  return { value: null, problem: { ...reading.problem, message } };
 }
 
 export function freeBetProblem(freeBet: Unstamped<FreeBet>): string | null {

@@ -31,3 +31,4 @@ export * from './credentials';
 export * from './settings';
 export * from './premium';
 export * from './assistant';
+export * from './reminders';

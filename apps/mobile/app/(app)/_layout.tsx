@@ -1,3 +1,4 @@
+import { FreeBetReminders } from '@/features/free-bets/reminders/free-bet-reminders';
 import { StoreGate } from '@/features/shared/store-gate';
 import { SyncEngine } from '@/features/sync/sync-engine';
 import { AppStack } from '@/ui';
@@ -10,6 +11,7 @@ export default function SignedInLayout() {
     <StoreGate>
       <SyncEngine />
       <AppStack />
+      <FreeBetReminders />
     </StoreGate>
   );
 }

@@ -1,8 +1,18 @@
-import { freeBetProblem, freeBetStatus, type FreeBet, type FreeBetStatus, type Unstamped } from '@mbt/domain';
+import {
+  BET_TYPE_IDS,
+  BET_TYPES,
+  type Bet,
+  freeBetProblem,
+  freeBetStatus,
+  type FreeBet,
+  type FreeBetStatus,
+  type Unstamped,
+} from '@mbt/domain';
+import { PAGE_SIZE } from './bet-pages';
 import { RefusedWrite, type LocalStore } from './local-store';
 import { putChange, rebaseEdit, syncColumns, type SyncStatus } from './outbox';
 import { parseRecord, readRecord } from './records';
-import type { Sql, SqlValue } from './sql';
+import { placeholders, type Sql, type SqlValue } from './sql';
 
 export type ListedFreeBet = SyncStatus & { freeBet: FreeBet; status: FreeBetStatus; usedBetId: string | null };
 
@@ -50,6 +60,20 @@ export async function listFreeBetChoices(
     [form.accountId, now.getTime(), form.betId, form.chosenId],
   );
   return choices.map(({ freeBet }) => freeBet).filter(({ accountId }) => accountId === form.accountId);
+}
+
+const FREE_STAKE_TYPES = BET_TYPE_IDS.filter((type) => BET_TYPES[type].freeStake);
+
+/** A bookmaker's latest bets that had a free stake and link to no free bet. */
+export async function listUnlinkedBets(sql: Sql, accountId: string): Promise<Bet[]> {
+  const rows = await sql.all<{ record: string }>(
+    `SELECT record FROM bets INDEXED BY betsByBack
+     WHERE deleted = 0 AND backAccountId = ? AND status IN ('pending', 'settled')
+       AND type IN (${placeholders(FREE_STAKE_TYPES)}) AND freeBetId IS NULL
+     ORDER BY eventAt DESC, createdAt DESC LIMIT ${PAGE_SIZE}`,
+    [accountId, ...FREE_STAKE_TYPES],
+  );
+  return rows.map(parseRecord<'bet'>);
 }
 
 async function holderProblem(sql: Sql, now: Date, freeBet: Unstamped<FreeBet>): Promise<string | null> {

@@ -10,7 +10,7 @@ export const STATUS_NAMES = { available: 'Available', used: 'Used', expired: 'Ex
 const EXPIRY_WORDS = { available: 'Expires', used: 'Expiry', expired: 'Expired' } as const;
 const STATUS_ICONS = { available: 'gift-outline', used: 'checkmark', expired: 'time-outline' } as const;
 
-const SYNC_ICONS: Record<ListedFreeBet['syncState'], RowProps['titleIcon']> = {
+export const SYNC_ICONS: Record<ListedFreeBet['syncState'], RowProps['titleIcon']> = {
   synced: undefined,
   local: { name: 'cloud-offline-outline', label: 'Not synced' },
   conflict: { name: 'git-compare-outline', label: 'Changed on two devices', tone: 'warning' },
@@ -18,20 +18,25 @@ const SYNC_ICONS: Record<ListedFreeBet['syncState'], RowProps['titleIcon']> = {
 
 export const openFreeBet = (id: string) => router.push(`/free-bet/${id}`);
 
-export function FreeBetRow({ listed: { freeBet, status, syncState, rejection } }: { listed: ListedFreeBet }) {
+const isUrgent = ({ freeBet, status }: ListedFreeBet) => status === 'available' && expiresSoon(freeBet, new Date());
+
+export function StatusTile({ listed }: { listed: ListedFreeBet }) {
+  const tone = isUrgent(listed) ? 'warning' : listed.status === 'available' ? 'brand' : 'secondary';
+  return <Tile icon={STATUS_ICONS[listed.status]} tone={tone} />;
+}
+
+export function FreeBetRow({ listed }: { listed: ListedFreeBet }) {
+  const { freeBet, status, syncState, rejection } = listed;
   const account = useAccounts().accountById(freeBet.accountId);
-  const urgent = status === 'available' && expiresSoon(freeBet, new Date());
   const expiry = `${EXPIRY_WORDS[status]} ${expiryText(freeBet.expiresAt)}`;
   return (
     <Row
       testID="free-bet-row"
-      leading={
-        <Tile icon={STATUS_ICONS[status]} tone={urgent ? 'warning' : status === 'available' ? 'brand' : 'secondary'} />
-      }
+      leading={<StatusTile listed={listed} />}
       title={account?.name ?? 'Deleted bookmaker'}
       titleIcon={SYNC_ICONS[syncState]}
       subtitle={rejection ? `${expiry}\nThe server refused it: ${rejection}` : expiry}
-      subtitleTone={rejection ? 'error' : urgent ? 'warning' : 'secondary'}
+      subtitleTone={rejection ? 'error' : isUrgent(listed) ? 'warning' : 'secondary'}
       value={money(freeBet.value, account?.currency ?? null)}
       subValue={STATUS_NAMES[status]}
       chevron

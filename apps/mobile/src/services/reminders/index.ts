@@ -1,0 +1,2 @@
+export { reminders } from './device-reminders';
+export type { ReminderPermission, ReminderService } from './reminder-service';
