@@ -8,7 +8,9 @@ import { rateCommands } from './rates/commands';
 
 const commands: Commands[] = [serveCommands, databaseCommands, authCommands, entitlementCommands, rateCommands];
 
-const program = new Command('server').description('The Matched Betting Tracker API');
+const program = new Command('server')
+  .description('The Matched Betting Tracker API')
+  .showHelpAfterError('Use --help to list the commands.');
 for (const addCommands of commands) addCommands(program);
 
 program.parseAsync().catch((error: NodeJS.ErrnoException) => {

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { counted } from '@/features/shared/format';
 import { useLocalStore } from '@/features/shared/stored';
 import { UnreachableError } from '@/services/api-client';
 import { deleteUser, signOut } from '@/services/auth';
@@ -7,16 +6,7 @@ import type { SessionUser } from '@/services/session';
 import { countQueued } from '@/storage/outbox';
 import { eraseStoreOf } from '@/storage/user-store';
 import { confirm, Group, Row, SectionTitle, toast } from '@/ui';
-
-function signOutMessage({ bet, account, freeBet }: Awaited<ReturnType<typeof countQueued>>): string {
-  const others = account + freeBet;
-  const unsynced = [bet && counted(bet, 'bet'), others && counted(others, bet ? 'other change' : 'change')].filter(
-    Boolean,
-  );
-  return unsynced.length > 0
-    ? `Not synced yet: ${unsynced.join(' and ')}. Everything stays on this device, and syncs when you next sign in here.`
-    : 'Your bets are synced, and will be here when you sign in again.';
-}
+import { signOutMessage } from './sign-out-message';
 
 const explain = (error: Error) =>
   error instanceof UnreachableError ? `${error.message}. Try again when you are online.` : error.message;
