@@ -10,6 +10,7 @@ export * from './bets/legs';
 export * from './bets/placing';
 export * from './bets/settling';
 export * from './bets/slots';
+export * from './bets/steps';
 export * from './bets/workings';
 export * from './days';
 export * from './free-bets';

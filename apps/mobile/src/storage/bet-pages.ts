@@ -17,6 +17,13 @@ export interface BetFilter extends DayRange {
 
 export type ListedBet = SyncStatus & { bet: Bet };
 
+type ListedRow = SyncStatus & { record: string };
+const listed = ({ record, syncState, rejection }: ListedRow): ListedBet => ({
+  bet: parseRecord<'bet'>({ record }),
+  syncState,
+  rejection,
+});
+
 /** The sort key of the last bet on a page. */
 export type Cursor = [eventAt: number, createdAt: number, seq: number];
 
@@ -72,6 +79,14 @@ async function dayConditions(sql: Sql, { from, to }: DayRange, after: Cursor | n
 
 const NEWEST_FIRST = `ORDER BY eventAt DESC, createdAt DESC, seq DESC LIMIT ${PAGE_SIZE + 1}`;
 
+export async function readBet(sql: Sql, id: string): Promise<ListedBet | null> {
+  const [row] = await sql.all<ListedRow>(
+    `SELECT record, ${syncColumns('bet', 'bets')} FROM bets WHERE id = ? AND deleted = 0`,
+    [id],
+  );
+  return row ? listed(row) : null;
+}
+
 export async function readBetPage(sql: Sql, filter: BetFilter, after: Cursor | null = null): Promise<BetPage> {
   const days = await dayConditions(sql, filter, after);
   const older: Condition[] = after ? [['(eventAt, createdAt, seq) < (?, ?, ?)', ...after]] : [];
@@ -86,7 +101,7 @@ export async function readBetPage(sql: Sql, filter: BetFilter, after: Cursor | n
     ({ index, conditions }) => `SELECT * FROM (SELECT eventAt, createdAt, seq FROM bets INDEXED BY ${index}
       WHERE deleted = 0 AND ${conditions.map(([text]) => text).join(' AND ')} ${NEWEST_FIRST})`,
   );
-  const rows = await sql.all<SyncStatus & { record: string; eventAt: number; createdAt: number; seq: number }>(
+  const rows = await sql.all<ListedRow & { eventAt: number; createdAt: number; seq: number }>(
     `SELECT page.*, record, ${syncColumns('bet', 'bets')}
      FROM (${heads.join(' UNION ALL ')} ${NEWEST_FIRST}) AS page CROSS JOIN bets USING (seq)
      ORDER BY page.eventAt DESC, page.createdAt DESC, page.seq DESC`,
@@ -94,9 +109,7 @@ export async function readBetPage(sql: Sql, filter: BetFilter, after: Cursor | n
   );
   const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
   return {
-    bets: rows
-      .slice(0, PAGE_SIZE)
-      .map((row) => ({ bet: parseRecord<'bet'>(row), syncState: row.syncState, rejection: row.rejection })),
+    bets: rows.slice(0, PAGE_SIZE).map(listed),
     next: last ? [last.eventAt, last.createdAt, last.seq] : null,
   };
 }

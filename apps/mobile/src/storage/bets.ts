@@ -32,15 +32,20 @@ export function saveBet(store: LocalStore, edited: BetEntry, opened: Bet | null 
   return store.write(async (sql) => {
     const entry = await rebaseEdit(sql, 'bet', edited, opened);
     const accounts = await listAccounts(sql);
+    const accountById = (id: string) => accounts.find((account) => account.id === id);
     const linksAnew = entry.freeBetId !== opened?.freeBetId || entry.backAccountId !== opened.backAccountId;
     const problem =
       betProblem(entry) ??
-      betAccountsProblem(entry, (id) => accounts.find((account) => account.id === id)) ??
+      betAccountsProblem(entry, accountById) ??
       (linksAnew ? await freeBetLinkProblem(sql, entry) : null);
     if (problem) throw new RefusedWrite(problem);
     if (!opened) {
-      const layAccountId = entry.layAccountId ?? (await readLastAccounts(sql)).layAccountId;
-      await remember(sql, 'lastAccounts', { backAccountId: entry.backAccountId, layAccountId });
+      const last = await readLastAccounts(sql);
+      const atBookmaker = accountById(entry.backAccountId)?.kind === 'bookmaker';
+      await remember(sql, 'lastAccounts', {
+        backAccountId: atBookmaker ? entry.backAccountId : last.backAccountId,
+        layAccountId: entry.layAccountId ?? last.layAccountId,
+      });
     }
     return putChange(sql, store, 'bet', priceBet(entry));
   });

@@ -22,6 +22,8 @@ export interface Outcome {
   /** Tells apart outcomes that share an id, as the lost legs of an accumulator do. */
   key?: string;
   label: string;
+  /** How it reads once it has happened, where that differs. */
+  pastLabel?: string;
   back: Movement[];
   lay: Movement[];
 }

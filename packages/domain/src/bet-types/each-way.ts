@@ -32,7 +32,13 @@ export const eachWay: BetTypeDescription = {
     return {
       stakes: [...winLay.stakes, ...placeLay.stakes],
       outcomes: [
-        { id: 'backWon', label: 'Wins', back: [...win.wins, ...place.wins], lay: [...winLay.loses, ...placeLay.loses] },
+        {
+          id: 'backWon',
+          label: 'Wins',
+          pastLabel: 'Won',
+          back: [...win.wins, ...place.wins],
+          lay: [...winLay.loses, ...placeLay.loses],
+        },
         { id: 'placed', label: 'Placed', back: placeOnly, lay: [...winLay.wins, ...placeLay.loses] },
         { id: 'extraPlace', label: 'Extra place', back: placeOnly, lay: bothLaysWin },
         { id: 'layWon', label: 'Unplaced', back: [...win.loses, ...place.loses], lay: bothLaysWin },

@@ -20,7 +20,13 @@ export const earlyPayout: BetTypeDescription = {
       ...plan,
       outcomes: [
         ...plan.outcomes,
-        { id: 'earlyPayout', label: 'Paid early, fails to win', back: back.wins, lay: lay.wins },
+        {
+          id: 'earlyPayout',
+          label: 'Paid early, fails to win',
+          pastLabel: 'Paid early, failed to win',
+          back: back.wins,
+          lay: lay.wins,
+        },
       ],
       asides: [
         {

@@ -98,7 +98,7 @@ export const sequential: BetTypeDescription = {
       outcomes: current?.result === 'lost' ? stillPossible.slice(0, 1) : [...stillPossible, allWin],
       symbols: Object.assign({ ...back.symbols, ...legOdds }, ...lays.map((lay) => lay.symbols)),
       voided: decided
-        ? { id: 'backVoid', label: 'Bookmaker voids it', back: [], lay: liabilitiesBefore(decided) }
+        ? { id: 'backVoid', label: 'Bookmaker voided it', back: [], lay: liabilitiesBefore(decided) }
         : undefined,
     };
   },

@@ -42,8 +42,20 @@ export function layAgainst(figures: Figures, back: Back, part?: string): Lay {
 export function winOrLose(back: Pick<Back, 'wins' | 'loses'>, lay: Pick<Lay, 'wins' | 'loses'>): Outcome[] {
   const laid = lay.wins.length > 0;
   return [
-    { id: 'backWon', label: laid ? 'Back wins' : 'Won', back: back.wins, lay: lay.loses },
-    { id: 'layWon', label: laid ? 'Lay wins' : 'Lost', back: back.loses, lay: lay.wins },
+    {
+      id: 'backWon',
+      label: laid ? 'Back wins' : 'Wins',
+      pastLabel: laid ? 'Back won' : 'Won',
+      back: back.wins,
+      lay: lay.loses,
+    },
+    {
+      id: 'layWon',
+      label: laid ? 'Lay wins' : 'Loses',
+      pastLabel: laid ? 'Lay won' : 'Lost',
+      back: back.loses,
+      lay: lay.wins,
+    },
   ];
 }
 

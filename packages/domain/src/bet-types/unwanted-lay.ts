@@ -10,7 +10,7 @@ export const unwantedLay: BetTypeDescription = {
   icon: 'arrow-undo-outline',
   inputs: ['layStake', 'layOdds', 'commission', 'backOdds'],
   suggests: ['backStake'],
-  labels: { backOdds: 'New back odds' },
+  labels: { backOdds: 'New back odds', backStake: 'Covering back stake' },
   lay: 'required',
   plan(figures) {
     const [L, l, b] = [dec(figures.layStake), dec(figures.layOdds), dec(figures.backOdds)];

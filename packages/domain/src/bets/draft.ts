@@ -1,11 +1,12 @@
 import { BET_TYPES, planOf, type BetType, type Terms } from '../bet-types';
 import type { Plan } from '../bet-types/description';
-import { NO_FIGURES, type FieldPath, type LayMethod, type LegResult } from '../bet-types/fields';
+import { legPath, NO_FIGURES, type FieldPath, type LayMethod, type LegResult } from '../bet-types/fields';
 import { roundMoney } from '../numbers/decimal';
 import { LEG_COUNT, limitProblem } from '../numbers/limits';
 import { numberText, readNumber, type DecimalMark, type Problem } from '../numbers/typed-numbers';
 import { returnProblem } from './checks';
-import { allSlots, legSlots, valueAt, withValue, type Placing } from './slots';
+import { currentLeg } from './legs';
+import { allSlots, legSlots, slotsOf, valueAt, withValue, type Placing, type Slot } from './slots';
 
 /** A bet's numbers as they are being typed. A suggested stake has no text until it is typed over. */
 export interface Draft {
@@ -37,9 +38,22 @@ export function draftOf(terms: Terms, mark: DecimalMark): Draft {
   return terms.method ? { ...draft, method: terms.method, legs: terms.legs.map((leg) => leg.result) } : draft;
 }
 
+/** The suggested stakes that are to be placed now: a single's, or the current leg's. */
+export function dueStakeSlots(draft: Draft, placing: Placing): Slot[] {
+  const leg = BET_TYPES[draft.type].hasLegs ? currentLeg(draft.legs) : -1;
+  return [...slotsOf(draft.type, placing), ...(leg < 0 ? [] : legSlots(leg))].filter((slot) => slot.suggested);
+}
+
 /** Undefined text returns a stake to its suggestion. */
 export function withText(draft: Draft, path: FieldPath, text: string | undefined): Draft {
   return { ...draft, texts: { ...draft.texts, [path]: text } };
+}
+
+/** Follows a leg's result, or its undoing, and leaves the rest as it was typed. */
+export function withLegsOf(draft: Draft, terms: Terms, mark: DecimalMark): Draft {
+  const { legs, texts } = draftOf(terms, mark);
+  const moved: FieldPath[] = ['totalOdds', ...legs.map((_, leg) => legPath(leg, 'layStake'))];
+  return moved.reduce((next, path) => withText(next, path, texts[path]), { ...draft, legs });
 }
 
 export function withoutLeg(draft: Draft, removed: number): Draft {

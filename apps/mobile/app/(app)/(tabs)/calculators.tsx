@@ -1,5 +1,1 @@
-import { TabScreen } from '@/ui';
-
-export default function CalculatorsRoute() {
-  return <TabScreen title="Calculators" />;
-}
+export { CalculatorsScreen as default } from '@/features/calculators/calculators-screen';

@@ -1,5 +1,1 @@
-import { TabScreen } from '@/ui';
-
-export default function TrackerRoute() {
-  return <TabScreen title="Tracker" />;
-}
+export { TrackerScreen as default } from '@/features/bets/tracker-screen';

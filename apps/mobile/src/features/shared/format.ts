@@ -1,4 +1,4 @@
-import { formatMoney, toPennies, type Dec, type DecimalMark, type Pennies } from '@mbt/domain';
+import { formatMoney, moneyString, toPennies, type Dec, type DecimalMark, type Pennies } from '@mbt/domain';
 import { getLocales } from 'expo-localization';
 import type { Tone } from '@/ui';
 
@@ -29,3 +29,9 @@ export const profitValue = (amount: Money, currency: string) => ({
 /** "1 bet", "1,200 bets" */
 export const counted = (count: number, noun: string): string =>
   `${count.toLocaleString()} ${noun}${count === 1 ? '' : 's'}`;
+
+/** A calculated stake as a field's text: "24.35". */
+export const stakeText = (stake: Dec): string => moneyString(stake).replace('.', decimalMark);
+
+/** Stands where a figure is not known, which is never the same as zero. */
+export const NO_FIGURE = '–';

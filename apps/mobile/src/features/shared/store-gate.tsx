@@ -40,7 +40,9 @@ function UserStore({ userId, children }: PropsWithChildren<{ userId: string }>) 
     () =>
       opened?.store.onWrite(() => {
         // Cancelling first restarts a first read that began before the write, which invalidating alone would keep.
-        void opened.queries.cancelQueries().then(() => opened.queries.invalidateQueries());
+        void opened.queries
+          .cancelQueries({ predicate: (query) => !query.isStatic() })
+          .then(() => opened.queries.invalidateQueries());
       }),
     [opened],
   );

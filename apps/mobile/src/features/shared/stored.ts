@@ -1,6 +1,6 @@
 import type { Account } from '@mbt/domain';
 import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
-import { createContext, use, useMemo } from 'react';
+import { createContext, use, useId, useMemo } from 'react';
 import { listAccounts } from '@/storage/accounts';
 import type { LocalStore } from '@/storage/local-store';
 import type { Sql } from '@/storage/sql';
@@ -17,6 +17,12 @@ export function useLocalStore(): LocalStore {
 export function useStored<T>(queryKey: QueryKey, query: (sql: Sql) => Promise<T>): T | undefined {
   const store = useLocalStore();
   return useQuery({ queryKey, queryFn: () => store.read(query), placeholderData: keepPreviousData }).data;
+}
+
+/** Reads once, for a form to start from: later writes must not move it under the user's hands. */
+export function useStoredOnce<T>(query: (sql: Sql) => Promise<T>): T | undefined {
+  const store = useLocalStore();
+  return useQuery({ queryKey: ['once', useId()], queryFn: () => store.read(query), staleTime: 'static' }).data;
 }
 
 export const ACCOUNTS_KEY = ['accounts'];

@@ -1,0 +1,6 @@
+import { useLocalSearchParams } from 'expo-router';
+import { EditBetScreen } from '@/features/bets/form/bet-screens';
+
+export default function EditBetRoute() {
+  return <EditBetScreen id={useLocalSearchParams<{ id: string }>().id} />;
+}

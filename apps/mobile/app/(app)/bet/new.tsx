@@ -1,0 +1,6 @@
+import { useLocalSearchParams } from 'expo-router';
+import { AddBetScreen } from '@/features/bets/form/bet-screens';
+
+export default function AddBetRoute() {
+  return <AddBetScreen params={useLocalSearchParams()} />;
+}

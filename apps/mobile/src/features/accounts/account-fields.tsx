@@ -1,0 +1,57 @@
+import { ACCOUNT_KINDS, type AccountKind } from '@mbt/domain';
+import { NumberField } from '@/features/shared/number-field';
+import { currencyOptions } from '@/features/shared/options';
+import { Card, FieldRow, Notice, Segmented, SelectField, TextField, Txt } from '@/ui';
+import type { AccountForm } from './use-account-form';
+
+export const KIND_NAMES: Record<AccountKind, string> = { bookmaker: 'Bookmaker', exchange: 'Exchange' };
+const KIND_OPTIONS = ACCOUNT_KINDS.map((kind) => ({ value: kind, label: KIND_NAMES[kind] }));
+
+type Props = { form: AccountForm; isNew?: boolean; hasBets?: boolean; kindFixed?: boolean };
+
+export function AccountFields({ form, isNew, hasBets, kindFixed = hasBets }: Props) {
+  const { values, change } = form;
+  return (
+    <>
+      <Card>
+        {!kindFixed && (
+          <Segmented label="Kind" options={KIND_OPTIONS} value={values.kind} onChange={(kind) => change({ kind })} />
+        )}
+        <TextField
+          label="Name"
+          value={values.name}
+          onChangeText={(name) => change({ name })}
+          error={form.nameError}
+          autoCapitalize="words"
+          autoCorrect={false}
+          autoFocus={isNew}
+        />
+        <FieldRow>
+          <SelectField
+            label="Currency"
+            options={currencyOptions(values.currency)}
+            value={values.currency}
+            onChange={(currency) => change({ currency })}
+            disabled={hasBets}
+          />
+          {values.kind === 'exchange' && (
+            <NumberField
+              kind="commission"
+              label="Default commission"
+              value={values.commission}
+              onChangeText={(commission) => change({ commission })}
+              problem={form.commissionProblem}
+            />
+          )}
+        </FieldRow>
+        {hasBets && (
+          <Txt variant="caption" tone="secondary">
+            This {values.kind} has bets, so its kind and currency are fixed.
+            {values.kind === 'exchange' && ' A new commission applies to new bets only.'}
+          </Txt>
+        )}
+      </Card>
+      {form.failure && <Notice kind="error" title="Not saved" text={form.failure} />}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import type { Account, AccountKind } from '@mbt/domain';
+import { useState } from 'react';
+import { accountOption } from '@/features/shared/options';
+import { useAccounts } from '@/features/shared/stored';
+import { Button, SelectField, Sheet, type Option } from '@/ui';
+import { AccountFields } from './account-fields';
+import { useAccountForm, type AccountStart } from './use-account-form';
+
+type Props = {
+  label: string;
+  /** Without one, any account will do. */
+  kind?: AccountKind;
+  value: string | null;
+  onChange: (accountId: string) => void;
+  error?: string | null;
+  /** A first choice that is no account, such as "No lay". */
+  none?: Option;
+  /** What a new exchange's commission starts from. */
+  commission?: string;
+};
+
+function NewAccount({ start, onCreated }: { start: AccountStart; onCreated: (account: Account) => void }) {
+  const form = useAccountForm(null, start);
+  return (
+    <>
+      <AccountFields form={form} isNew kindFixed={start.kind !== undefined} />
+      <Button label={`Add ${form.values.kind}`} disabled={!form.valid} onPress={() => form.submit(onCreated)} />
+    </>
+  );
+}
+
+/** Chooses an account, or creates one without leaving the form. */
+export function AccountPicker({ kind, none, commission, ...field }: Props) {
+  const { accounts } = useAccounts();
+  const [creating, setCreating] = useState(false);
+  const offered = accounts.filter(
+    (account) => (!kind || account.kind === kind) && (!account.archived || account.id === field.value),
+  );
+  const noun = kind ?? 'account';
+  return (
+    <>
+      <SelectField
+        {...field}
+        placeholder={kind === 'bookmaker' ? 'Choose a bookmaker' : `Choose an ${noun}`}
+        options={[...offered.map(accountOption), ...(none ? [none] : [])]}
+        action={{ label: `New ${noun}…`, onPress: () => setCreating(true) }}
+      />
+      <Sheet open={creating} onClose={() => setCreating(false)} title={`New ${noun}`}>
+        <NewAccount
+          start={{ kind, commission }}
+          onCreated={(account) => {
+            setCreating(false);
+            field.onChange(account.id);
+          }}
+        />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { accountNameProblem, numberText, readNumber, type Account, type AccountKind } from '@mbt/domain';
+import { useState } from 'react';
+import { decimalMark } from '@/features/shared/format';
+import { useAccounts, useLocalStore } from '@/features/shared/stored';
+import { useSaving } from '@/features/shared/use-saving';
+import { useSettings } from '@/services/settings';
+import { saveAccount } from '@/storage/accounts';
+
+export interface AccountStart {
+  kind?: AccountKind;
+  /** As typed. */
+  commission?: string;
+}
+
+export function useAccountForm(opened: Account | null, start: AccountStart = {}) {
+  const store = useLocalStore();
+  const { accounts } = useAccounts();
+  const settings = useSettings();
+  const { save, saving, failure } = useSaving();
+  const [initial] = useState(() => ({
+    id: opened?.id ?? store.newId(),
+    name: opened?.name ?? '',
+    kind: opened?.kind ?? start.kind ?? 'bookmaker',
+    currency: opened?.currency ?? settings.homeCurrency,
+    commission:
+      start.commission ||
+      numberText(
+        'commission',
+        opened?.kind === 'exchange' ? opened.defaultCommission : settings.defaultCommission,
+        decimalMark,
+      ),
+  }));
+  const [values, setValues] = useState(initial);
+
+  const { commission: typedCommission, ...details } = values;
+  const commission = readNumber('commission', values.kind === 'exchange' ? typedCommission : '0', decimalMark);
+  const others = values.name === opened?.name ? [] : accounts.filter(({ id }) => id !== values.id);
+  const nameProblem = accountNameProblem(values.name, others);
+  const account =
+    !nameProblem && commission.value
+      ? { ...details, defaultCommission: commission.value.toString(), archived: opened?.archived ?? false }
+      : null;
+
+  return {
+    values,
+    change: (patch: Partial<typeof values>) => setValues((current) => ({ ...current, ...patch })),
+    changed: JSON.stringify(values) !== JSON.stringify(initial),
+    nameError: values.name === initial.name ? null : nameProblem,
+    commissionProblem: commission.problem,
+    valid: account !== null,
+    saving,
+    failure,
+    submit: (onSaved: (saved: Account) => void, patch: { archived?: boolean } = {}) =>
+      account && save(async () => onSaved(await saveAccount(store, { ...account, ...patch }, opened))),
+  };
+}
+
+export type AccountForm = ReturnType<typeof useAccountForm>;

@@ -1,0 +1,86 @@
+import { startOf, type Bet } from '@mbt/domain';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo, useState, type ComponentProps, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useAccounts, useLocalStore } from '@/features/shared/stored';
+import { readBetPage, type BetFilter, type Cursor, type ListedBet } from '@/storage/bet-pages';
+import { dateLabel, EmptyState, SectionTitle, spacing } from '@/ui';
+import { BetRow, ownProfit, type BetFigure } from './bet-row';
+import { SettleSheet } from './settle/settle-sheet';
+
+type Props = {
+  filter: BetFilter;
+  /** Scrolls with the list. */
+  header?: ReactElement;
+  empty: Omit<ComponentProps<typeof EmptyState>, 'icon'>;
+  bottomSpace: number;
+  /** What each row shows, if not the bet's own profit. */
+  figure?: (bet: Bet) => BetFigure;
+};
+
+function useBetPages(filter: BetFilter) {
+  const store = useLocalStore();
+  return useInfiniteQuery({
+    queryKey: ['betPages', filter],
+    queryFn: ({ pageParam }) => store.read((sql) => readBetPage(sql, filter, pageParam)),
+    initialPageParam: null as Cursor | null,
+    getNextPageParam: (page) => page.next,
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** Bets newest first under their days, a page at a time as the list is scrolled. Tapping one opens it to settle. */
+export function BetList({ filter, header, empty, bottomSpace, figure = ownProfit }: Props) {
+  const { accountById } = useAccounts();
+  const { data, fetchNextPage, hasNextPage, isFetching } = useBetPages(filter);
+  const bets = useMemo(() => data?.pages.flatMap((page) => page.bets), [data]);
+  const [opened, setOpened] = useState<ListedBet | null>(null);
+
+  const renderItem = ({ item, index }: { item: ListedBet; index: number }) => {
+    const { eventDay, backAccountId } = item.bet;
+    const first = bets?.[index - 1]?.bet.eventDay !== eventDay;
+    const last = bets?.[index + 1]?.bet.eventDay !== eventDay;
+    const namesAccount = backAccountId !== (filter.accountId ?? filter.backAccountId);
+    return (
+      <View>
+        {first && (
+          <View style={styles.day}>
+            <SectionTitle small title={dateLabel(startOf(eventDay), 'date')} />
+          </View>
+        )}
+        <BetRow
+          {...{ first, last, figure }}
+          listed={item}
+          accountName={namesAccount ? accountById(backAccountId)?.name : undefined}
+          onOpen={setOpened}
+        />
+      </View>
+    );
+  };
+
+  return (
+    <>
+      <FlatList
+        testID="bet-list"
+        data={bets}
+        keyExtractor={({ bet }) => bet.id}
+        renderItem={renderItem}
+        initialNumToRender={12}
+        windowSize={5}
+        onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}
+        onEndReachedThreshold={1}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={bets && <EmptyState icon="receipt-outline" {...empty} />}
+        contentContainerStyle={[styles.list, { paddingBottom: bottomSpace }]}
+      />
+      {opened && <SettleSheet opened={opened} onClose={() => setOpened(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.page },
+  header: { gap: spacing.md },
+  day: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+});

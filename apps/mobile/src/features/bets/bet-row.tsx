@@ -1,0 +1,65 @@
+import { BET_TYPES, type Bet } from '@mbt/domain';
+import { memo } from 'react';
+import { profitValue, signedMoney } from '@/features/shared/format';
+import { betTypeIcon } from '@/features/shared/options';
+import { useLocalStore } from '@/features/shared/stored';
+import type { ListedBet } from '@/storage/bet-pages';
+import { GroupItem, Row, SwipeActions, Tile, type RowProps, type SwipeItem } from '@/ui';
+import { askToDelete, editBet } from './bet-actions';
+import { rateText, STATUS_NAMES } from './bet-wording';
+
+export type BetFigure = Pick<RowProps, 'value' | 'valueTone' | 'subValue'>;
+
+/** The bet's own profit, in its back account's currency. */
+export function ownProfit(bet: Bet): BetFigure {
+  return {
+    ...(bet.actualProfit === null ? { value: STATUS_NAMES.pending } : profitValue(bet.actualProfit, bet.backCurrency)),
+    subValue: [`expected ${signedMoney(bet.expectedProfit, bet.backCurrency)}`, rateText(bet)]
+      .filter(Boolean)
+      .join('\nat '),
+  };
+}
+
+function syncIcon({ syncState, rejection }: ListedBet): RowProps['titleIcon'] {
+  if (syncState === 'conflict')
+    return { name: 'git-compare-outline', label: 'Changed on two devices', tone: 'warning' };
+  if (syncState === 'local')
+    return { name: 'cloud-offline-outline', label: 'Not synced', tone: rejection ? 'error' : undefined };
+  return undefined;
+}
+
+type Props = {
+  listed: ListedBet;
+  accountName?: string;
+  first: boolean;
+  last: boolean;
+  figure: (bet: Bet) => BetFigure;
+  onOpen: (listed: ListedBet) => void;
+};
+
+export const BetRow = memo(function BetRow({ listed, accountName, first, last, figure, onOpen }: Props) {
+  const store = useLocalStore();
+  const { bet } = listed;
+  const shown = figure(bet);
+  const status = shown.value === STATUS_NAMES.pending ? null : STATUS_NAMES[bet.status];
+  const actions: SwipeItem[] = [
+    { label: 'Settle', icon: 'checkmark', kind: 'primary', onPress: () => onOpen(listed) },
+    { label: 'Edit', icon: 'create-outline', onPress: () => editBet(bet) },
+    { label: 'Delete', icon: 'trash-outline', kind: 'destructive', onPress: () => askToDelete(store, bet) },
+  ];
+  return (
+    <GroupItem first={first} last={last}>
+      <SwipeActions actions={actions}>
+        <Row
+          testID="bet-row"
+          leading={<Tile icon={betTypeIcon(bet.type)} />}
+          title={bet.event}
+          titleIcon={syncIcon(listed)}
+          subtitle={[BET_TYPES[bet.type].name, accountName, status].filter(Boolean).join(' · ')}
+          {...shown}
+          onPress={() => onOpen(listed)}
+        />
+      </SwipeActions>
+    </GroupItem>
+  );
+});

@@ -1,0 +1,70 @@
+import { BET_TYPES, isBetType, numberText, slotsOf, type BetType } from '@mbt/domain';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { draftEditor } from '@/features/bets/draft/draft-editor';
+import { DraftField } from '@/features/bets/draft/draft-field';
+import { draftFromParams, draftParams, type RouteParams } from '@/features/bets/draft/draft-params';
+import { LegsEditor } from '@/features/bets/draft/legs-editor';
+import { PremiumOnly } from '@/features/premium/premium-only';
+import { decimalMark } from '@/features/shared/format';
+import { MissingRecord } from '@/features/shared/missing-record';
+import { useSettings } from '@/services/settings';
+import { Button, Card, FieldRow, StackScreen, Txt } from '@/ui';
+import { LegProgress } from './leg-progress';
+import { Outcomes } from './outcomes';
+import { StakeCard } from './stake-card';
+import { Workings } from './workings';
+
+function Calculator({ type, params }: { type: BetType; params: RouteParams }) {
+  const { homeCurrency, defaultCommission } = useSettings();
+  const { lay, hasLegs } = BET_TYPES[type];
+  const laid = lay !== 'none';
+  const [draft, change] = useState(() =>
+    draftFromParams(type, {
+      commission: numberText('commission', laid ? defaultCommission : '0', decimalMark),
+      ...params,
+    }),
+  );
+  const placing = { laid, converts: false, backedAtExchange: !laid };
+  const editor = draftEditor({ draft, change, placing, currencies: { back: homeCurrency, lay: homeCurrency } });
+  const saveAsBet = () => router.push({ pathname: '/bet/new', params: draftParams(draft) });
+  return (
+    <>
+      <Card>
+        <FieldRow minWidth={110}>
+          {slotsOf(type, placing)
+            .filter((slot) => !slot.suggested)
+            .map((slot) => (
+              <DraftField
+                key={slot.path}
+                editor={editor}
+                slot={slot}
+                hint={!laid && slot.kind === 'commission' ? '0 at a bookmaker' : undefined}
+              />
+            ))}
+        </FieldRow>
+      </Card>
+      {hasLegs && <LegsEditor editor={editor} />}
+      <StakeCard editor={editor} />
+      {hasLegs && <LegProgress editor={editor} />}
+      <Outcomes editor={editor} />
+      {editor.terms && <Workings terms={editor.terms} />}
+      <Button label="Save as bet" disabled={Object.keys(editor.problems).length > 0} onPress={saveAsBet} />
+    </>
+  );
+}
+
+export function CalculatorScreen({ params }: { params: RouteParams }) {
+  const { type } = params;
+  if (!isBetType(type)) return <MissingRecord noun="calculator" />;
+  const { calculatorName, explanation, premiumCalculator } = BET_TYPES[type];
+  const calculator = <Calculator type={type} params={params} />;
+  return (
+    <StackScreen title={calculatorName}>
+      <Txt variant="secondary" tone="secondary">
+        {explanation}
+      </Txt>
+      {premiumCalculator ? <PremiumOnly feature="calculators">{calculator}</PremiumOnly> : calculator}
+    </StackScreen>
+  );
+}
