@@ -1,5 +1,1 @@
-import { TabScreen } from '@/ui';
-
-export default function FreeBetsRoute() {
-  return <TabScreen title="Free Bets" />;
-}
+export { FreeBetsScreen as default } from '@/features/free-bets/free-bets-screen';

@@ -1,0 +1,1 @@
+export { AddFreeBetScreen as default } from '@/features/free-bets/add-free-bet-screen';
