@@ -1,13 +1,7 @@
 import { ADULTS_ONLY, emailProblem, newPasswordProblem, normaliseEmail, passwordProblem } from '@mbt/domain';
 import { z } from 'zod';
 import type { User } from './me';
-import { currencyCodeSchema } from './rates';
-
-const textWithout = (problemOf: (text: string) => string | undefined) =>
-  z.string().superRefine((text, context) => {
-    const problem = problemOf(text);
-    if (problem) context.addIssue(problem);
-  });
+import { currencyCodeSchema, textWithout } from './values';
 
 export const emailSchema = textWithout(emailProblem).transform(normaliseEmail);
 

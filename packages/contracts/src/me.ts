@@ -1,14 +1,15 @@
 import { REMINDER_LEAD_HOURS, type Settings } from '@mbt/domain';
 import { z } from 'zod';
 import type { Allowance } from './entitlement';
-import { currencyCodeSchema, rateSchema, type RatesReply } from './rates';
+import { rateSchema, type RatesReply } from './rates';
+import { currencyCodeSchema, limitedDecimal } from './values';
 
 const MAX_TYPED_RATES_PER_REQUEST = 500;
 
 export const mePatchSchema = z
   .strictObject({
     homeCurrency: currencyCodeSchema,
-    defaultCommission: z.string().regex(/^0(\.([01]\d{0,20}|20{0,20}))?$/, 'Use a fraction from 0 to 0.2'),
+    defaultCommission: limitedDecimal('commission'),
     reminderLeadHours: z.literal(REMINDER_LEAD_HOURS),
     notificationsOn: z.boolean(),
     typedRates: z.array(rateSchema).max(MAX_TYPED_RATES_PER_REQUEST),

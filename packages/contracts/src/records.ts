@@ -9,7 +9,7 @@ import {
   type FieldKey,
 } from '@mbt/domain';
 import { z } from 'zod';
-import { currencyCodeSchema } from './rates';
+import { currencyCodeSchema } from './values';
 
 // These give the shape of a pushed record. The domain holds the rules, and fields that are not named here are dropped.
 
