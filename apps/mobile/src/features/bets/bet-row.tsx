@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { profitValue, signedMoney } from '@/features/shared/format';
 import { betTypeIcon } from '@/features/shared/options';
 import { useLocalStore } from '@/features/shared/stored';
+import { syncIcon } from '@/features/shared/sync-icon';
 import type { ListedBet } from '@/storage/bet-pages';
 import { GroupItem, Row, SwipeActions, Tile, type RowProps, type SwipeItem } from '@/ui';
 import { askToDelete, editBet } from './bet-actions';
@@ -18,14 +19,6 @@ export function ownProfit(bet: Bet): BetFigure {
       .filter(Boolean)
       .join('\nat '),
   };
-}
-
-function syncIcon({ syncState, rejection }: ListedBet): RowProps['titleIcon'] {
-  if (syncState === 'conflict')
-    return { name: 'git-compare-outline', label: 'Changed on two devices', tone: 'warning' };
-  if (syncState === 'local')
-    return { name: 'cloud-offline-outline', label: 'Not synced', tone: rejection ? 'error' : undefined };
-  return undefined;
 }
 
 type Props = {

@@ -7,7 +7,7 @@ import { confirm, toast } from '@/ui';
 export async function askToDeleteFreeBet(store: LocalStore, { freeBet, status }: ListedFreeBet): Promise<boolean> {
   const agreed = await confirm({
     title: 'Delete this free bet?',
-    message: status === 'used' ? 'The bet that used it stays in your Tracker.' : 'This cannot be undone.',
+    message: status === 'used' ? 'The bet that used it stays in your Tracker.' : 'This can’t be undone.',
     confirmLabel: 'Delete',
     destructive: true,
   });

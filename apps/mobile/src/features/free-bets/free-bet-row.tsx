@@ -2,19 +2,14 @@ import { expiresSoon } from '@mbt/domain';
 import { router } from 'expo-router';
 import { money } from '@/features/shared/format';
 import { useAccounts } from '@/features/shared/stored';
+import { syncIcon } from '@/features/shared/sync-icon';
 import type { ListedFreeBet } from '@/storage/free-bets';
-import { Row, Tile, type RowProps } from '@/ui';
+import { Row, Tile } from '@/ui';
 import { expiryText } from './expiry-text';
 
 export const STATUS_NAMES = { available: 'Available', used: 'Used', expired: 'Expired' } as const;
 const EXPIRY_WORDS = { available: 'Expires', used: 'Expiry', expired: 'Expired' } as const;
 const STATUS_ICONS = { available: 'gift-outline', used: 'checkmark', expired: 'time-outline' } as const;
-
-export const SYNC_ICONS: Record<ListedFreeBet['syncState'], RowProps['titleIcon']> = {
-  synced: undefined,
-  local: { name: 'cloud-offline-outline', label: 'Not synced' },
-  conflict: { name: 'git-compare-outline', label: 'Changed on two devices', tone: 'warning' },
-};
 
 export const openFreeBet = (id: string) => router.push(`/free-bet/${id}`);
 
@@ -26,7 +21,7 @@ export function StatusTile({ listed }: { listed: ListedFreeBet }) {
 }
 
 export function FreeBetRow({ listed }: { listed: ListedFreeBet }) {
-  const { freeBet, status, syncState, rejection } = listed;
+  const { freeBet, status, rejection } = listed;
   const account = useAccounts().accountById(freeBet.accountId);
   const expiry = `${EXPIRY_WORDS[status]} ${expiryText(freeBet.expiresAt)}`;
   return (
@@ -34,7 +29,7 @@ export function FreeBetRow({ listed }: { listed: ListedFreeBet }) {
       testID="free-bet-row"
       leading={<StatusTile listed={listed} />}
       title={account?.name ?? 'Deleted bookmaker'}
-      titleIcon={SYNC_ICONS[syncState]}
+      titleIcon={syncIcon(listed)}
       subtitle={rejection ? `${expiry}\nThe server refused it: ${rejection}` : expiry}
       subtitleTone={rejection ? 'error' : isUrgent(listed) ? 'warning' : 'secondary'}
       value={money(freeBet.value, account?.currency ?? null)}

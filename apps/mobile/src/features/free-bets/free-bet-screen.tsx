@@ -2,13 +2,14 @@ import { BET_TYPES, type Bet } from '@mbt/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useLocalStore } from '@/features/shared/stored';
+import { syncIcon } from '@/features/shared/sync-icon';
 import { readFreeBet, type ListedFreeBet } from '@/storage/free-bets';
 import { readRecord } from '@/storage/records';
 import { Button, EmptyState, Group, Notice, Row, StackScreen } from '@/ui';
 import { askToDeleteFreeBet } from './delete-free-bet';
 import { expiryText } from './expiry-text';
 import { FreeBetFields } from './free-bet-fields';
-import { STATUS_NAMES, StatusTile, SYNC_ICONS } from './free-bet-row';
+import { STATUS_NAMES, StatusTile } from './free-bet-row';
 import { MarkUsedSheet } from './mark-used-sheet';
 import { useFreeBetForm } from './use-free-bet-form';
 import { useStoredByClock } from './use-free-bets';
@@ -16,11 +17,11 @@ import { useStoredByClock } from './use-free-bets';
 const TITLE = 'Free Bet';
 
 function Standing({ listed, usedBy }: { listed: ListedFreeBet; usedBy: Bet | null }) {
-  const { freeBet, status, syncState } = listed;
+  const { freeBet, status } = listed;
   const shared = {
     leading: <StatusTile listed={listed} />,
     title: STATUS_NAMES[status],
-    titleIcon: SYNC_ICONS[syncState],
+    titleIcon: syncIcon(listed),
   };
   return (
     <Group>
@@ -50,6 +51,13 @@ function OpenFreeBet({ listed, usedBy }: { listed: ListedFreeBet; usedBy: Bet | 
   );
   return (
     <StackScreen title={TITLE} footer={footer}>
+      {listed.syncState === 'conflict' && (
+        <Notice
+          kind="warning"
+          text="This free bet was changed on two devices."
+          action={{ label: 'Compare the versions', onPress: () => router.push('/conflicts') }}
+        />
+      )}
       {listed.rejection && <Notice kind="error" title="The server refused this change" text={listed.rejection} />}
       <Standing listed={listed} usedBy={usedBy} />
       <FreeBetFields form={form} used={usedBy !== null} />

@@ -54,8 +54,13 @@ export function FreeBetsScreen() {
     };
     return [
       ...(listed.status === 'used' ? [] : [use]),
-      { label: 'Edit', icon: 'pencil', onPress: () => openFreeBet(listed.freeBet.id) },
-      { label: 'Delete', icon: 'trash', kind: 'destructive', onPress: () => void askToDeleteFreeBet(store, listed) },
+      { label: 'Edit', icon: 'create-outline', onPress: () => openFreeBet(listed.freeBet.id) },
+      {
+        label: 'Delete',
+        icon: 'trash-outline',
+        kind: 'destructive',
+        onPress: () => void askToDeleteFreeBet(store, listed),
+      },
     ];
   }
 
