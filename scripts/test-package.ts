@@ -10,14 +10,11 @@ import { launch } from './lib/launch';
 import { rootDir } from './lib/paths';
 
 const workDir = mkdtempSync(join(tmpdir(), 'mbt-package-'));
-// Without the checkout's tools on the PATH, or the npm settings that `npm run` adds, as in a user's own shell.
-const userEnv = Object.fromEntries(
-  Object.entries(process.env).filter(([name]) => !/^npm_(?!config_(registry|cache|userconfig|nodedir)$)/.test(name)),
-);
-userEnv.PATH = userEnv.PATH?.split(':')
+// `npm run` puts the checkout's tools on the PATH, and a user's shell has none of them.
+const PATH = process.env.PATH?.split(':')
   .filter((folder) => !folder.includes('node_modules'))
   .join(':');
-const run = execa({ env: userEnv, extendEnv: false });
+const run = execa({ env: { PATH } });
 
 function makeFolder(...names: string[]): string {
   const folder = join(workDir, ...names);
@@ -46,8 +43,7 @@ async function expectOk(url: string, init?: RequestInit): Promise<string> {
 async function checkCommand(command: string, installDir: string, home: string): Promise<void> {
   const installedFiles = () => globSync('**', { cwd: installDir, dot: true }).sort();
   const before = installedFiles();
-  const start = () =>
-    launch(command, [], { cwd: installDir, extendEnv: false, env: { PATH: userEnv.PATH, HOME: home, PORT: '0' } });
+  const start = () => launch(command, [], { cwd: installDir, extendEnv: false, env: { PATH, HOME: home, PORT: '0' } });
   const credentials = {
     method: 'POST',
     headers: { 'content-type': 'application/json' },
