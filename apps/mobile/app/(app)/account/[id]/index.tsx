@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
+import { AccountScreen } from '@/features/dashboard/account/account-screen';
+
+export default function AccountRoute() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <AccountScreen id={id} />;
+}

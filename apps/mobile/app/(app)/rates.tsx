@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
+import { RatesScreen } from '@/features/dashboard/rates/rates-screen';
+
+export default function RatesRoute() {
+  const { from } = useLocalSearchParams<{ from?: string }>();
+  return <RatesScreen asked={from} />;
+}

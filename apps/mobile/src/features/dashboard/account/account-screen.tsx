@@ -1,0 +1,123 @@
+import { amountsOf, profitFigure, type Account, type Bet, type BetStatus } from '@mbt/domain';
+import { router } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BetList } from '@/features/bets/bet-list';
+import { useAccounts } from '@/features/shared/stored';
+import {
+  EmptyState,
+  goBack,
+  IconButton,
+  SectionTitle,
+  Segmented,
+  spacing,
+  StackScreen,
+  Txt,
+  useBottomGap,
+  type Option,
+} from '@/ui';
+import { openBets } from '../drill-down/links';
+import { rowFigure } from '../drill-down/row-figure';
+import { Headline } from '../figures/headline';
+import { usePurse } from '../figures/purse';
+import { FilterChip } from '../filter/filter-chip';
+import { betsUnder, useProfitChoices, useProfitFilter } from '../filter/profit-filter';
+import { useTotals } from '../use-totals';
+import type { AccountProps } from './account-stats';
+import { BookmakerReport } from './bookmaker-report';
+import { ExchangeReport } from './exchange-report';
+import { readAccountReport } from './read-account';
+
+const STATUSES: Option<BetStatus | 'all'>[] = [
+  { value: 'all', label: 'All' },
+  { value: 'pending', label: 'Pending' },
+  { value: 'settled', label: 'Settled' },
+  { value: 'void', label: 'Void' },
+];
+
+function Figures({ account, report }: AccountProps) {
+  const purse = usePurse(account.currency);
+  const profit = profitFigure('account', account.id, betsUnder(report.filter));
+  const Report = account.kind === 'exchange' ? ExchangeReport : BookmakerReport;
+  return (
+    <>
+      <View>
+        <Txt variant="secondary" tone="secondary">
+          Account profit · {account.currency}
+          {account.archived && ' · Archived'}
+        </Txt>
+        <Headline
+          testID="account-profit"
+          amounts={amountsOf(report.decided, profit)}
+          purse={purse}
+          onPress={() => openBets(profit)}
+          trailing={<FilterChip />}
+        />
+      </View>
+      <Report account={account} report={report} />
+    </>
+  );
+}
+
+function AccountDetail({ account }: { account: Account }) {
+  const accountId = account.id;
+  const filter = useProfitFilter();
+  const report = useTotals(['account', accountId, filter], (read, sql) =>
+    readAccountReport(read, sql, accountId, filter),
+  );
+  const view = useProfitChoices((choices) => (account.kind === 'exchange' ? 'account' : choices.view));
+  const [status, setStatus] = useState<BetStatus | 'all'>('all');
+  const bottomSpace = useBottomGap();
+
+  const listed = useMemo(
+    () => ({ ...betsUnder(filter), accountId, status: status === 'all' ? undefined : status }),
+    [filter, accountId, status],
+  );
+  const figure = useCallback(
+    (bet: Bet) =>
+      bet.status === 'settled' ? rowFigure(bet, profitFigure(view, accountId, { status: 'settled' })) : undefined,
+    [view, accountId],
+  );
+  const figures = useMemo(() => report && <Figures account={account} report={report} />, [account, report]);
+  if (!report) return null;
+
+  const addBet = { label: 'Add Bet', onPress: () => router.push({ pathname: '/bet/new', params: { accountId } }) };
+  const actions = account.archived ? [] : [addBet];
+  const header = (
+    <View style={styles.header}>
+      {figures}
+      <SectionTitle title="Bets" action={report.lastBetDay ? actions[0] : undefined} />
+      {report.lastBetDay && <Segmented label="Status" options={STATUSES} value={status} onChange={setStatus} />}
+    </View>
+  );
+  const empty = report.lastBetDay
+    ? { title: 'No bets match', text: 'Try another status, other dates or another type.', actions: [] }
+    : { title: 'No bets here yet', text: `Bets placed at ${account.name} show here.`, actions };
+  return <BetList filter={listed} header={header} empty={empty} figure={figure} bottomSpace={bottomSpace} />;
+}
+
+export function AccountScreen({ id }: { id: string }) {
+  const account = useAccounts().accountById(id);
+  if (!account) {
+    return (
+      <StackScreen title="Account">
+        <EmptyState
+          icon="wallet-outline"
+          title="Account not found"
+          text="It may have been deleted."
+          actions={[{ label: 'Go back', onPress: goBack }]}
+        />
+      </StackScreen>
+    );
+  }
+  const edit = (
+    <IconButton icon="create-outline" label="Edit account" onPress={() => router.push(`/account/${id}/edit`)} />
+  );
+  return (
+    <StackScreen title={account.name} right={edit} scroll={false}>
+      <AccountDetail key={id} account={account} />
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: spacing.md } });

@@ -1,0 +1,28 @@
+import { BET_TYPES, type Account } from '@mbt/domain';
+import { RETURN_NAMES } from '../figures/return-text';
+import { SUM_LOOKS } from '../figures/sum-names';
+import { rangeName } from '../filter/period-names';
+import { VIEW_NAMES } from '../filter/view-switch';
+import type { DrillDown } from './links';
+
+const COUNT_NAMES = { pending: 'Pending bets', settled: 'Settled bets', void: 'Void bets' };
+
+export function figureName({ sum, on, bets }: DrillDown): string {
+  if (on) return RETURN_NAMES[on];
+  if (!sum) return COUNT_NAMES[bets.status];
+  return sum === 'profit' && bets.backAccountId ? VIEW_NAMES.earned : SUM_LOOKS[sum].name;
+}
+
+/** "Redline, laid at Kestrel · March 2027 · Qualifying" */
+export function scopeName({ bets }: DrillDown, accountById: (id: string | null) => Account | undefined): string {
+  const account = accountById(bets.accountId ?? bets.backAccountId ?? null)?.name ?? 'All accounts';
+  const exchange = accountById(bets.layAccountId ?? null)?.name;
+  const types = bets.types?.map((type) => BET_TYPES[type].name) ?? [];
+  return [
+    exchange ? `${account}, laid at ${exchange}` : account,
+    bets.status === 'pending' ? 'Any date' : rangeName(bets),
+    types.length > 2 ? `${types.length} bet types` : types.join(', '),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
