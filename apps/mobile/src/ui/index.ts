@@ -12,7 +12,7 @@ export type { Option } from './basics/option';
 export { ProgressBar } from './basics/progress-bar';
 export { SectionTitle } from './basics/section-title';
 export { Segmented } from './basics/segmented';
-export { Stat, StatRow } from './basics/stat';
+export { Stat, StatGrid, StatRow } from './basics/stat';
 export { Tappable } from './basics/tappable';
 export { Txt, type Tone } from './basics/txt';
 export { dateLabel } from './forms/date-label';

@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import { Children, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/tokens';
 import { Tappable } from './tappable';
@@ -29,7 +29,20 @@ export function StatRow({ children }: PropsWithChildren) {
   return <View style={styles.row}>{children}</View>;
 }
 
+/** Stats in three columns that line up. One that is too wide for its column takes the room that it needs. */
+export function StatGrid({ children }: PropsWithChildren) {
+  return (
+    <View style={styles.grid}>
+      {Children.map(children, (stat) => (
+        <View style={styles.cell}>{stat}</View>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   stat: { flexGrow: 1, minWidth: '28%', maxWidth: '100%' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, marginRight: -spacing.md },
+  cell: { minWidth: '33.3%', maxWidth: '100%', paddingRight: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.sm },
 });

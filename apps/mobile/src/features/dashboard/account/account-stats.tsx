@@ -1,6 +1,6 @@
 import { countOf, stakedWith, type Account, type Selection, type Sum } from '@mbt/domain';
 import type { ReactNode } from 'react';
-import { Card, Stat, StatRow } from '@/ui';
+import { Card, Stat, StatGrid } from '@/ui';
 import { openBets } from '../drill-down/links';
 import { CountStat, FigureStat } from '../figures/figure-parts';
 import { usePurse } from '../figures/purse';
@@ -19,7 +19,7 @@ function Stats({ account, report, children }: AccountProps & { children: ReactNo
   const anyDate = hasDates(filter) ? 'any date' : undefined;
   return (
     <Card testID="account-stats">
-      <StatRow columns>
+      <StatGrid>
         <CountStat label="Settled" totals={decided} bets={bets('settled')} />
         <CountStat label="Void" totals={decided} bets={bets('void')} />
         <CountStat label="Pending" totals={pending} bets={bets('pending')} note={anyDate} />
@@ -29,7 +29,7 @@ function Stats({ account, report, children }: AccountProps & { children: ReactNo
           value={lastBetDay ? dayName(lastBetDay) : NOT_YET}
           note={anyDate || filter.type ? 'not filtered' : undefined}
         />
-      </StatRow>
+      </StatGrid>
     </Card>
   );
 }

@@ -17,7 +17,7 @@ export function RateForm({ from, to, current, onSaved }: Props) {
     value &&
     save(async () => {
       await saveTypedRate({ from, to, rate: value.toFixed() });
-      haptics.success();
+      haptics.saved();
       onSaved();
     });
   return (
