@@ -41,6 +41,7 @@ interface Run {
 }
 
 function runsOf({ types, accountId, backAccountId, layAccountId }: BetFilter): Run[] {
+  if (types?.length === 0) return [];
   const ofTypes: Condition[] = types ? [[`type IN (${placeholders(types)})`, ...types]] : [];
   const backedAt = (id: string): Condition => ['backAccountId = ?', id];
   const laidAt = (id: string): Condition => ['layAccountId = ?', id];
