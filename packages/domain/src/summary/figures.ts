@@ -84,8 +84,9 @@ function select(totals: readonly TypedTotals[], bets: Selection): TypedTotals[] 
 export const countOf = (totals: readonly TypedTotals[], bets: Selection): number =>
   totalOf(select(totals, bets), COUNTS[bets.status]);
 
+/** Void bets share their cells with settled ones, but add nothing. */
 export const amountsOf = (totals: readonly TypedTotals[], { sum, bets }: Figure): Amounts =>
-  SUMS[sum](select(totals, bets), bets.accountId ?? '');
+  bets.status === 'void' ? {} : SUMS[sum](select(totals, bets), bets.accountId ?? '');
 
 /** One bet's part of a figure. */
 export function shareOf(bet: Bet, { sum, bets }: { sum: Sum; bets: Pick<Selection, 'accountId'> }): Amounts {
