@@ -1,21 +1,12 @@
 import { amountsOf, profitFigure, type Account, type Bet, type BetStatus } from '@mbt/domain';
 import { router } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { BetList } from '@/features/bets/bet-list';
+import { ownProfit } from '@/features/bets/bet-row';
+import { MissingRecord } from '@/features/shared/missing-record';
 import { useAccounts } from '@/features/shared/stored';
-import {
-  EmptyState,
-  goBack,
-  IconButton,
-  SectionTitle,
-  Segmented,
-  spacing,
-  StackScreen,
-  Txt,
-  useBottomGap,
-  type Option,
-} from '@/ui';
+import { IconButton, SectionTitle, Segmented, StackScreen, Txt, useBottomGap, type Option } from '@/ui';
 import { openBets } from '../drill-down/links';
 import { rowFigure } from '../drill-down/row-figure';
 import { Headline } from '../figures/headline';
@@ -75,7 +66,7 @@ function AccountDetail({ account }: { account: Account }) {
   );
   const figure = useCallback(
     (bet: Bet) =>
-      bet.status === 'settled' ? rowFigure(bet, profitFigure(view, accountId, { status: 'settled' })) : undefined,
+      bet.status === 'settled' ? rowFigure(bet, profitFigure(view, accountId, { status: 'settled' })) : ownProfit(bet),
     [view, accountId],
   );
   const figures = useMemo(() => report && <Figures account={account} report={report} />, [account, report]);
@@ -84,11 +75,11 @@ function AccountDetail({ account }: { account: Account }) {
   const addBet = { label: 'Add Bet', onPress: () => router.push({ pathname: '/bet/new', params: { accountId } }) };
   const actions = account.archived ? [] : [addBet];
   const header = (
-    <View style={styles.header}>
+    <>
       {figures}
       <SectionTitle title="Bets" action={report.lastBetDay ? actions[0] : undefined} />
       {report.lastBetDay && <Segmented label="Status" options={STATUSES} value={status} onChange={setStatus} />}
-    </View>
+    </>
   );
   const empty = report.lastBetDay
     ? { title: 'No bets match', text: 'Try another status, other dates or another type.', actions: [] }
@@ -98,18 +89,7 @@ function AccountDetail({ account }: { account: Account }) {
 
 export function AccountScreen({ id }: { id: string }) {
   const account = useAccounts().accountById(id);
-  if (!account) {
-    return (
-      <StackScreen title="Account">
-        <EmptyState
-          icon="wallet-outline"
-          title="Account not found"
-          text="It may have been deleted."
-          actions={[{ label: 'Go back', onPress: goBack }]}
-        />
-      </StackScreen>
-    );
-  }
+  if (!account) return <MissingRecord noun="account" />;
   const edit = (
     <IconButton icon="create-outline" label="Edit account" onPress={() => router.push(`/account/${id}/edit`)} />
   );
@@ -119,5 +99,3 @@ export function AccountScreen({ id }: { id: string }) {
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({ header: { gap: spacing.md } });

@@ -1,5 +1,6 @@
 import { countOf, stakedWith, type Account, type Selection, type Sum } from '@mbt/domain';
 import type { ReactNode } from 'react';
+import { NO_FIGURE } from '@/features/shared/format';
 import { Card, Stat, StatGrid } from '@/ui';
 import { openBets } from '../drill-down/links';
 import { CountStat, FigureStat } from '../figures/figure-parts';
@@ -10,8 +11,6 @@ import { betsUnder, hasDates } from '../filter/profit-filter';
 import type { AccountReport } from './read-account';
 
 export type AccountProps = { account: Account; report: AccountReport };
-
-const NOT_YET = '–';
 
 function Stats({ account, report, children }: AccountProps & { children: ReactNode }) {
   const { filter, decided, pending, lastBetDay } = report;
@@ -26,7 +25,7 @@ function Stats({ account, report, children }: AccountProps & { children: ReactNo
         {children}
         <Stat
           label="Last bet"
-          value={lastBetDay ? dayName(lastBetDay) : NOT_YET}
+          value={lastBetDay ? dayName(lastBetDay) : NO_FIGURE}
           note={anyDate || filter.type ? 'not filtered' : undefined}
         />
       </StatGrid>
@@ -48,7 +47,7 @@ export function BookmakerStats({ account, report }: AccountProps) {
   const returnStat = (on: 'cashStake' | 'freeStake', bets: Selection) => {
     const text = returnText(decided, bets, on, account.currency);
     const onPress = text ? () => openBets({ sum: 'actual', on, bets }) : undefined;
-    return <Stat label={RETURN_NAMES[on]} value={text ?? NOT_YET} onPress={onPress} />;
+    return <Stat label={RETURN_NAMES[on]} value={text ?? NO_FIGURE} onPress={onPress} />;
   };
   return (
     <Stats account={account} report={report}>

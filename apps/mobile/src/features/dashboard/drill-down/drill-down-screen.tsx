@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BetList } from '@/features/bets/bet-list';
-import { counted } from '@/features/shared/format';
+import { counted, NO_FIGURE } from '@/features/shared/format';
 import { useAccounts } from '@/features/shared/stored';
 import { BigFigure, EmptyState, goBack, spacing, StackScreen, Txt, useBottomGap } from '@/ui';
 import { Headline } from '../figures/headline';
@@ -42,7 +42,7 @@ function Restatement({ drillDown, totals }: { drillDown: DrillDown; totals: Type
           <BigFigure
             testID="figure"
             quietPence={false}
-            value={on ? (returnText(totals, bets, on, purse.currency) ?? '–') : count}
+            value={on ? (returnText(totals, bets, on, purse.currency) ?? NO_FIGURE) : count}
           />
         )}
         {sum && (
@@ -71,11 +71,11 @@ function BetsBehind({ drillDown }: { drillDown: DrillDown }) {
       by: bets.types ? ['type'] : [],
     }),
   );
-  const figure = useCallback((bet: Bet) => (sum ? rowFigure(bet, drillDown) : undefined), [sum, drillDown]);
+  const figure = useCallback((bet: Bet) => rowFigure(bet, drillDown), [drillDown]);
   const bottomSpace = useBottomGap();
   if (!totals) return null;
   const header = <Restatement drillDown={drillDown} totals={totals} />;
-  return <BetList filter={bets} header={header} empty={EMPTY} figure={figure} bottomSpace={bottomSpace} />;
+  return <BetList filter={bets} header={header} empty={EMPTY} figure={sum && figure} bottomSpace={bottomSpace} />;
 }
 
 /** Restates a figure above the bets that add up to it. */
