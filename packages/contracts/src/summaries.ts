@@ -1,4 +1,4 @@
-import { BET_TYPE_IDS, dayProblem, daysOfMonth, type BetType, type Month } from '@mbt/domain';
+import { BET_TYPE_IDS, dayProblem, daysOfMonth, type BetType, type Month, type Scope } from '@mbt/domain';
 import { z } from 'zod';
 
 const monthSchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
@@ -35,3 +35,21 @@ export interface SummaryRow {
 export interface SummariesReply {
   summaries: SummaryRow[];
 }
+
+const period = z.string().regex(/^[\d-]{0,10}$/);
+const scope = z.custom<Scope>(
+  (value) => typeof value === 'string' && /^(day|month|year|all|pending|trend:[\da-fA-F-]{0,36})$/.test(value),
+  'Use day, month, year, all, pending or trend:<account id>',
+);
+
+/** A question that the app would put to its own summary cache. */
+export const totalsSchema = z.object({
+  spans: z.array(z.object({ scope, first: period, last: period })).max(10),
+  type: z.enum(BET_TYPE_IDS).optional(),
+  accountId: z.guid().optional(),
+  by: z
+    .array(z.enum(['type', 'day', 'month']))
+    .max(3)
+    .default([]),
+});
+export type TotalsQuery = z.output<typeof totalsSchema>;

@@ -3,7 +3,7 @@ import type { Sql } from '@/storage/sql';
 
 /** How far this device has got with the server. It commits with the records that it describes. */
 export interface Position {
-  /** Where the next pull starts. */
+  /** Where the next pull starts. Null until the server has first answered one. */
   since: string | null;
   /** The server's latest commit that this device knows of. */
   checkpoint: string | null;
@@ -16,10 +16,18 @@ export interface Download {
   total: number;
 }
 
+export const BEGINNING = '0';
+
 const START: Position = { since: null, checkpoint: null, download: null };
 
 export const readPosition = async (sql: Sql): Promise<Position> => (await recall<Position>(sql, 'sync')) ?? START;
 
 export async function movePosition(sql: Sql, change: Partial<Position>): Promise<void> {
   await remember(sql, 'sync', { ...(await readPosition(sql)), ...change });
+}
+
+/** The position, and whether any change is waiting to be pushed. */
+export async function readProgress(sql: Sql): Promise<Position & { queued: boolean }> {
+  const queued = await sql.all('SELECT 1 FROM outbox LIMIT 1');
+  return { ...(await readPosition(sql)), queued: queued.length > 0 };
 }

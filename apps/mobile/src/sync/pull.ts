@@ -1,14 +1,15 @@
 import type { PullReply } from '@mbt/contracts';
 import type { Api } from '@/services/api-client';
 import type { LocalStore } from '@/storage/local-store';
-import { movePosition, readPosition, type Download } from './position';
+import type { Sql } from '@/storage/sql';
+import { BEGINNING, movePosition, readPosition, type Download } from './position';
 import { takeIn } from './take-in';
 
 /** One page is one transaction, and the screens' own reads and writes get their turn between two. */
 const PAGE_SIZE = 500;
 const PAGES_PER_REDRAW = 10;
 
-function fetchPage(api: Api, query: Record<string, string | null>): Promise<PullReply> {
+function fetchPage(api: Api, query: Record<string, string | null | undefined>): Promise<PullReply> {
   const given = Object.entries(query).flatMap(([name, value]) =>
     value ? [`${name}=${encodeURIComponent(value)}`] : [],
   );
@@ -16,27 +17,29 @@ function fetchPage(api: Api, query: Record<string, string | null>): Promise<Pull
 }
 
 /** An account that was renamed lately comes after its bets, which would be shown without its name until then. */
-async function pullAccountsAhead(store: LocalStore, api: Api, checkpoint: string | null): Promise<string | null> {
+async function pullAccountsAhead(store: LocalStore, api: Api, first: PullReply): Promise<void> {
   let page: PullReply | undefined;
   do {
-    page = await fetchPage(api, { entity: 'account', since: page?.nextSince ?? null, checkpoint });
-    checkpoint = page.checkpoint;
-    const { changes } = page;
+    page = await fetchPage(api, { entity: 'account', since: page?.nextSince, checkpoint: (page ?? first).checkpoint });
+    const { changes, checkpoint } = page;
     await store.write(async (sql) => {
       await takeIn(sql, changes);
-      await movePosition(sql, { checkpoint });
-    }, 'quiet');
+      await movePosition(sql, { since: BEGINNING, checkpoint, download: { done: 0, total: first.total ?? 0 } });
+    }, 'sync');
   } while (page.hasMore);
-  return checkpoint;
 }
 
-export async function pullNewer(store: LocalStore, api: Api): Promise<void> {
+const hasChangesToPush = async (sql: Sql) =>
+  (await sql.all('SELECT 1 FROM outbox WHERE rejection IS NULL LIMIT 1')).length > 0;
+
+/** Stops early, with false, when there is more to do: a bet logged during a long download should not wait for its end. */
+export async function pullNewer(store: LocalStore, api: Api): Promise<boolean> {
   const start = await store.read(readPosition);
-  const query = { since: start.since, checkpoint: start.checkpoint, count: 'true' };
-  let page = await fetchPage(api, query);
-  if (!page.changes.length && start.since && !start.download) return;
+  let page = await fetchPage(api, { since: start.since, checkpoint: start.checkpoint, count: 'true' });
+  if (!page.changes.length && start.since && !start.download) return true;
   if (page.hasMore && !start.since) {
-    page = await fetchPage(api, { ...query, checkpoint: await pullAccountsAhead(store, api, start.checkpoint) });
+    await pullAccountsAhead(store, api, page);
+    return false;
   }
 
   let done = start.download?.done ?? 0;
@@ -55,7 +58,8 @@ export async function pullNewer(store: LocalStore, api: Api): Promise<void> {
       },
       hasMore && pageCount % PAGES_PER_REDRAW ? 'quiet' : 'sync',
     );
-    if (!next) return;
+    if (!next) return true;
+    if (await store.read(hasChangesToPush)) return false;
     page = await next;
   }
 }

@@ -3,13 +3,13 @@ import { isRefusal, type Api } from '@/services/api-client';
 import type { LocalStore } from '@/storage/local-store';
 import { TABLES } from '@/storage/records';
 import type { Sql } from '@/storage/sql';
-import { movePosition, readPosition } from './position';
+import { BEGINNING, movePosition, readPosition } from './position';
 import { pullNewer } from './pull';
 import { pushQueued } from './push';
 
 /** The device cannot tell what a restored server lacks, so it offers everything and pulls from the start. */
 async function queueEverything(sql: Sql): Promise<void> {
-  const { checkpoint } = await readPosition(sql);
+  const { checkpoint, download } = await readPosition(sql);
   for (const entity of ENTITIES) {
     await sql.run(
       `INSERT OR IGNORE INTO outbox (entity, id, changeId, baseUpdatedAt, lostCheckpoint)
@@ -17,14 +17,14 @@ async function queueEverything(sql: Sql): Promise<void> {
       [entity, checkpoint],
     );
   }
-  await movePosition(sql, { since: null, checkpoint: null, download: null });
+  await movePosition(sql, { since: BEGINNING, checkpoint: null, download: download && { ...download, done: 0 } });
 }
 
 /** Pushes, then pulls. It can fail or be killed at any point, and the next run carries on. Runs must not overlap. */
 export async function syncOnce(store: LocalStore, api: Api): Promise<void> {
   try {
-    await pushQueued(store, api);
-    await pullNewer(store, api);
+    do await pushQueued(store, api);
+    while (!(await pullNewer(store, api)));
   } catch (error) {
     if (!isRefusal(error, 'server_restored')) throw error;
     await store.write(queueEverything, 'sync');

@@ -200,7 +200,7 @@ test('a first download brings the accounts first, reports its progress, and carr
 
   const laptop = await open();
   const network = laptop.network;
-  laptop.network = (path, init) => (path.includes('since=') ? loseReply() : network(path, init));
+  laptop.network = (path, init) => (path.includes('since=2') ? loseReply() : network(path, init));
   await expect(laptop.sync()).rejects.toThrow();
   expect((await laptop.store.read(readPosition)).download).toEqual({ done: 500, total: 1103 });
   expect((await laptop.records())[bookmaker.id].name).toBe('Renamed last');

@@ -1,9 +1,51 @@
-import type { QueryKey } from '@tanstack/react-query';
-import { useStored } from '@/features/shared/stored';
+import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
+import { useLocalStore, useStored } from '@/features/shared/stored';
+import { useSyncHealth } from '@/features/sync/sync-health';
+import { api } from '@/services/api';
+import type { LocalStore } from '@/storage/local-store';
 import type { Sql } from '@/storage/sql';
 import { readTotals, type ReadTotals } from '@/storage/summary';
+import { readProgress } from '@/sync/position';
+import { serverTotals } from '@/sync/server-totals';
 
-/** Every total on a screen is read through here, in one turn of the database, so its figures agree with each other. */
-export function useTotals<T>(key: QueryKey, report: (read: ReadTotals, sql: Sql) => Promise<T>): T | undefined {
-  return useStored(['totals', ...key], (sql) => report((query) => readTotals(sql, query), sql));
+type Report<T> = (read: ReadTotals, sql: Sql) => Promise<T>;
+
+/** Takes a turn for each statement, so that the database is not held while the network is waited for. */
+const turnByTurn = (store: LocalStore): Sql => ({
+  all: (...query) => store.read((sql) => sql.all(...query)),
+  run: (...statement) => store.read((sql) => sql.run(...statement)),
+  script: (statements) => store.read((sql) => sql.script(statements)),
+});
+
+/** Figures asked for at one checkpoint are not shown at another, where they might lack a bet just pushed. */
+function useServerTotals<T>(key: QueryKey, report: Report<T>, checkpoint: string | null): T | undefined {
+  const store = useLocalStore();
+  const { data } = useQuery({
+    queryKey: ['serverTotals', checkpoint, ...key],
+    queryFn: async () => ({
+      checkpoint,
+      totals: await report(serverTotals(api), turnByTurn(store)),
+    }),
+    enabled: checkpoint !== null,
+    placeholderData: keepPreviousData,
+    throwOnError: false,
+  });
+  return data?.checkpoint === checkpoint ? data.totals : undefined;
+}
+
+/**
+ * Every total on a screen is read through here, in one turn of the database, so its figures agree with each other.
+ * During a download the device's totals would be partial: the server's stand in while nothing is queued, or none do.
+ */
+export function useTotals<T>(key: QueryKey, report: Report<T>): T | undefined {
+  const local = useStored(['totals', ...key], async (sql) => {
+    const progress = await readProgress(sql);
+    return {
+      ...progress,
+      totals: progress.download ? undefined : await report((query) => readTotals(sql, query), sql),
+    };
+  });
+  const fromServer = useServerTotals(key, report, local?.download && !local.queued ? local.checkpoint : null);
+  const awaitingHistory = useSyncHealth(({ overdue }) => !overdue && local?.since === null);
+  return awaitingHistory ? undefined : (local?.totals ?? fromServer);
 }

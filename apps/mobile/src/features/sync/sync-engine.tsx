@@ -1,13 +1,31 @@
 import { useEffect } from 'react';
 import { useLocalStore } from '@/features/shared/stored';
 import { api } from '@/services/api';
+import { UnreachableError } from '@/services/api-errors';
 import { isOnline, onReconnectOrForeground } from '@/services/connection';
 import { useSession } from '@/services/session';
+import type { LocalStore } from '@/storage/local-store';
 import { startScheduler } from '@/sync/scheduler';
 import { syncOnce } from '@/sync/sync-once';
+import { HEALTHY, useSyncHealth } from './sync-health';
+
+const FIRST_ANSWER_MS = 3000;
 
 // Signing out and in again starts a new scheduler, which must wait for the old one's run to end.
-let lastRun: Promise<unknown> = Promise.resolve();
+const lastRuns = new WeakMap<LocalStore, Promise<void>>();
+
+function sync(store: LocalStore, userId: string): Promise<void> {
+  const run = Promise.resolve(lastRuns.get(store)).then(() => {
+    if (!isOnline()) throw new UnreachableError();
+    useSyncHealth.setState({ failing: false });
+    return syncOnce(store, api.forUser(userId));
+  });
+  lastRuns.set(
+    store,
+    run.catch(() => useSyncHealth.setState({ failing: true, overdue: true })),
+  );
+  return run;
+}
 
 /** Keeps the signed-in user's records in sync for as long as it is mounted. */
 export function SyncEngine(): null {
@@ -15,13 +33,11 @@ export function SyncEngine(): null {
   const userId = useSession((session) => session.user?.id);
   useEffect(() => {
     if (!userId) return;
-    const scheduler = startScheduler(async () => {
-      if (!isOnline()) return;
-      const run = lastRun.then(() => syncOnce(store, api.forUser(userId)));
-      lastRun = run.catch(() => {});
-      await run;
-    });
+    useSyncHealth.setState(HEALTHY);
+    const patience = setTimeout(() => useSyncHealth.setState({ overdue: true }), FIRST_ANSWER_MS);
+    const scheduler = startScheduler(() => sync(store, userId));
     const endings = [
+      () => clearTimeout(patience),
       scheduler.stop,
       onReconnectOrForeground(scheduler.now),
       store.onWrite((origin) => origin === 'user' && scheduler.soon()),

@@ -2,6 +2,7 @@ import { addAmounts, combinedProfit, type Figure } from '@mbt/domain';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { ExpiringFreeBets } from '@/features/free-bets/expiring';
+import { SyncNotice } from '@/features/sync/sync-notice';
 import { BrandScreen, EmptyState, Notice } from '@/ui';
 import { usePurse } from '../figures/purse';
 import { betsUnder, choose, hasDates, NO_FILTER, useProfitFilter } from '../filter/profit-filter';
@@ -53,6 +54,7 @@ export function DashboardScreen() {
   const overview = useTotals(['overview', filter], (read) => readOverview(read, filter));
   return (
     <BrandScreen header={<OverviewHeader overview={overview} />}>
+      <SyncNotice />
       {overview && (overview.hasBets ? <Report overview={overview} /> : <FirstBet />)}
     </BrandScreen>
   );

@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import { counted } from '@/features/shared/format';
+import { useStored } from '@/features/shared/stored';
+import { readProgress, type Download } from '@/sync/position';
+import { countToReview } from '@/sync/review';
+import { Card, Notice, ProgressBar, Txt } from '@/ui';
+import { useSyncHealth } from './sync-health';
+
+function DownloadProgress({ done, total, queued }: Download & { queued: boolean }) {
+  const paused = useSyncHealth((health) => health.failing);
+  const title = paused ? 'Download paused' : 'Downloading your bets';
+  const totals = queued ? 'Totals return once your changes have synced.' : 'Totals already cover all of them.';
+  return (
+    <Card title={title} testID="download-progress">
+      <ProgressBar label={title} value={done} max={total} />
+      <Txt variant="secondary" tone="secondary" tabular>
+        {done.toLocaleString()} of {counted(total, 'record')}.{' '}
+        {paused ? 'It carries on when the server can be reached.' : totals}
+      </Txt>
+    </Card>
+  );
+}
+
+function NothingDownloaded() {
+  if (!useSyncHealth((health) => health.overdue)) return null;
+  return (
+    <Notice
+      icon="cloud-offline-outline"
+      text="Waiting for the server. Until it answers, this leaves out any bets from your other devices."
+    />
+  );
+}
+
+const review = (accessibilityLabel: string) => ({
+  label: 'Review',
+  accessibilityLabel,
+  onPress: () => router.push('/conflicts'),
+});
+
+/** Says when the lists are incomplete, or when sync needs the user. Otherwise it draws nothing. */
+export function SyncNotice() {
+  const state = useStored(['syncNotice'], async (sql) => ({
+    ...(await readProgress(sql)),
+    ...(await countToReview(sql)),
+  }));
+  if (!state) return null;
+  const { since, download, queued, conflicts, rejections } = state;
+  return (
+    <>
+      {since === null && <NothingDownloaded />}
+      {download && <DownloadProgress {...download} queued={queued} />}
+      {conflicts > 0 && (
+        <Notice
+          kind="warning"
+          text={`${counted(conflicts, 'edit')} clashed with another device’s. Choose what to keep.`}
+          action={review('Review conflicts')}
+        />
+      )}
+      {rejections > 0 && (
+        <Notice
+          kind="error"
+          text={`The server refused ${counted(rejections, 'change')}. Nothing is lost from this device.`}
+          action={review('Review refused changes')}
+        />
+      )}
+    </>
+  );
+}
