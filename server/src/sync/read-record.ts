@@ -55,7 +55,7 @@ function completeBet(pushed: PushedBet, accountById: AccountById, stored?: Bet):
     eventDay,
     createdAt: pushed.createdAt ?? stored?.createdAt ?? updatedAt,
     outcome,
-    settledDay: pushed.settledDay ?? (outcome && (stored?.settledDay ?? eventDay)),
+    settledDay: pushed.settledDay ?? (outcome && eventDay),
   };
 }
 
