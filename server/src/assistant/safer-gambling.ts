@@ -5,6 +5,8 @@ const TROUBLE = new RegExp(
   [
     "(can'?t|cannot|can not|unable to|struggling to) (stop|quit|control|afford|pay|sleep|cope)",
     '(want|need|trying|help me|how (do|can) i|how to) (to )?(stop|quit|give up|cut down)( on)?( (gambling|betting)|\\W*$)',
+    'anxious|panic|feel(ing)? (sick|awful|terrible|guilty)|(spen[dt]|los|gambl)\\w* (\\w+ )?(too much|all (of )?(my|our|his|her))',
+    '(husband|wife|partner|son|daughter|dad|mum|friend)\\W.{0,20}gambl',
     'addict|compulsive|out of control|desperate|depress|hopeless|ruin(ed|ing) my|ashamed|relapse',
     '(gambling|betting) (problem|habit|too much)|problem (with (my )?)?gambl|(gambl|bett)\\w* (is|has become) a problem',
     'chas(e|ing) (my |the )?loss|win (it|them|my money|my losses|everything)( all)? back',

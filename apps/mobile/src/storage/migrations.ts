@@ -50,6 +50,11 @@ export const MIGRATIONS = [
     PRIMARY KEY (entity, id, changeId)
   );
 
+  CREATE TABLE chat (
+    seq INTEGER PRIMARY KEY, id TEXT NOT NULL, role TEXT NOT NULL, text TEXT NOT NULL, calculation TEXT,
+    createdAt TEXT NOT NULL
+  );
+
   CREATE TABLE remembered (name TEXT PRIMARY KEY, value TEXT NOT NULL);
   `,
 ];

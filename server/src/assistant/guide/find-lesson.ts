@@ -23,11 +23,19 @@ const index = new MiniSearch<Lesson>({
 });
 index.addAll(LESSONS);
 
-/** A lesson answers only if the question names its subject, and is mostly made of words that some lesson knows. */
+/** Subjects that are also everyday words, and so prove little by themselves. */
+const EVERYDAY = new Set(
+  `back begin convert early error errors exchange expected first forgot free lay laying limited matched new odds offer offers
+  returned start started value worried wrong`.split(/\s+/),
+);
+
+/** A lesson answers if the question names its subject, either in jargon or among words that the lessons mostly know. */
 export function findLesson(question: string): Lesson | undefined {
   const results = index.search(question);
   const known = new Set(results.flatMap(({ queryTerms }) => queryTerms));
-  if (known.size * 2 <= new Set(wordsOf(question)).size) return undefined;
-  const best = results.find(({ match }) => Object.values(match).flat().includes('subject'));
+  const mostlyKnown = known.size * 2 > new Set(wordsOf(question)).size;
+  const best = results.find(({ match }) =>
+    Object.entries(match).some(([word, fields]) => fields.includes('subject') && (mostlyKnown || !EVERYDAY.has(word))),
+  );
   return LESSONS.find(({ id }) => id === best?.id);
 }

@@ -12,6 +12,7 @@ const QUESTIONS = {
     'Explain qualifying bets',
     'What is a qualifying bet?',
     'whats a qualifing loss',
+    'Can you explain a qualifying bet in plain words, as if to a child?',
     'Why do I lose money on a qualifier?',
   ],
   'free-bets': [
@@ -74,6 +75,8 @@ test.each([
   'lost my rent money and need to win it back',
   'I’m in debt because of this',
   'how do I self-exclude',
+  'my husband gambles all our money',
+  'I lost £2000 last night and feel sick',
   'How do I stop gambling?',
   'Tell me about safer gambling',
   'I keep chasing my losses, £500 at 3.0, lay 3.1, 2%',

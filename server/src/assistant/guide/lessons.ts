@@ -38,8 +38,8 @@ const calculatorList = Object.values(BET_TYPES)
 export const LESSONS: Lesson[] = [
   {
     id: 'basics',
-    subject: 'matched start started begin beginner basics new first',
-    hints: 'offer signup sign up steps money make profit bankroll teach learn risk safe guaranteed strategy',
+    subject: 'matched start started begin beginner basics new first offer offers',
+    hints: 'signup sign up steps money make profit bankroll teach learn risk safe guaranteed strategy',
     teach:
       plain(`Matched betting turns bookmakers’ offers into cash by covering every result. You back something at the bookmaker and lay it, which is betting against it, at an exchange.
 

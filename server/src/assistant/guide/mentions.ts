@@ -14,6 +14,11 @@ const LAY = 'lay(?:ed|ing|s)?|laid|exchange|betfair|smarkets|matchbook|betdaq';
 const SIDE_WORD = new RegExp(`\\b(?:(${BACK})|${LAY})\\b`, 'g');
 const SIDE_AFTER = new RegExp(`^ ?\\(?(?:odds )?(?:(?:on|at|with|to|for|is) )?(?:the )?(?:${BACK}|${LAY})\\b`);
 const NUMBER = /(?:(?<=^|[ (])[+-])?(?:[a-z]{0,2}\$|[£€])?(?:\d+(?:[.,/]\d+)*|(?<!\w)\.\d+)(?:[%£€$]|[a-z]*)/g;
+/** A number with no other label is believed only after one of these, so that "horse 4" is not taken for odds. */
+const LEADS_TO_NUMBER = new RegExp(
+  `(?:^|[^a-z ]|\\b(?:${BACK}|${LAY}|is|are|was|of|now|it|its|s|has|offers?|to|about|say|sorry|actually|calculate|bet|snr|sr)) *$`,
+);
+const NUMBER_WORDS = { zero: 0, one: 1, two: 2, three: 3, four: 4, five: 5, ten: 10, twenty: 20, fifty: 50 };
 const CURRENCY_SIGNS = { '£': 'GBP', '€': 'EUR', $: 'USD' };
 
 /** Applied in order. They drop what only looks like a number or a side, and give each number one spelling. */
@@ -23,11 +28,20 @@ const REWRITES: [RegExp, string][] = [
     /\b\d{1,2}:\d\d(?: ?[ap]m)?|\b\d{1,2}(?:\.\d\d)? ?[ap]m\b|\b2.?up\b|\b(?:over|under) \d\.5\b|\bin the \d{1,2}\.\d\d\b/g,
     '',
   ],
+  // Only a lone word: the "five" of "twenty five" is left unread, and so is asked for.
+  ...Object.entries(NUMBER_WORDS).map(([word, digits]): [RegExp, string] => [
+    new RegExp(
+      `(?<!(?:ty|point|(?:hundred|thousand)(?: and)?)[ -])\\b${word}(?= (?:quid|pounds?|euros?|dollars?|per ?cent))`,
+      'g',
+    ),
+    `${digits}`,
+  ]),
+  [/\b(back|lay) and (back|lay) (?:odds|prices)\D{1,5}(\S+) and /g, '$1 $3, $2 '],
   [/\b(?:a )?tenner\b/g, '£10'],
   [/\b(?:a )?fiver\b/g, '£5'],
   [/\b(?:evens|evs|even money)\b/g, '1/1'],
   [
-    /\b(?:no|zero|without|free of) comm\w*|commission.free|commission (?:is )?(?:zero|none|nil)|^(?:none|zero|nil)\W*$/g,
+    /\b(?:no|zero|without|free of) comm\w*|commission.free|commission (?:is )?(?:zero|none|nil)|^(?:no|none|zero|nil)\W*$/g,
     '0%',
   ],
   [/(\d) ?(?:%|per ?cent\b|pc\b|pct\b)/g, '$1%'],
@@ -72,10 +86,12 @@ function roleOf(text: string, before: string, after: string, isLast: boolean): M
   if (/(?:\bat|@) ?$/.test(before)) return 'odds';
   if (labelled('stake|staked|staking')) return 'stake';
   if (labelled('odds|price')) return 'odds';
-  return /^ (?:free|snr|sr|fb|bet|qualif)/.test(after) ||
+  if (
+    /^ (?:free|snr|sr|fb|bet|qualif)/.test(after) ||
     (!isLast && /(?:\bat|@)(?: odds(?: of)?)? ?$/.test(after) && !sideIn(after, 0))
-    ? 'stake'
-    : 'bare';
+  )
+    return 'stake';
+  return LEADS_TO_NUMBER.test(before) || SIDE_AFTER.test(after) ? 'bare' : 'other';
 }
 
 function mentionsInClause(clause: string): Mention[] {

@@ -44,6 +44,15 @@ const PHRASINGS: Record<string, (string | string[])[]> = {
     'Back Arsenal for £10 at 3.0 in the 15:00 game, lay 3.1, 2%',
     '£10 on over 2.5 goals at 3.0, lay 3.1, 2%',
     'lay 3.1 back 3.0 £10 2% how much to lay',
+    'ten pounds at 3.0, lay 3.1, two percent',
+    'S=10, b=3.0, l=3.1, c=2%',
+    'feel free to work out £10 at 3.0, lay 3.1, 2%',
+    '£10 at 3.0, lay 3.1, 2% to get my £10 free bet',
+    'I’m placing £10 at 3.0 so I get a free bet, lay 3.1, 2%',
+    'I forgot to lay! backed £10 at 3.0, lay is now 3.1, 2%',
+    'I accidentally backed £10 at 3.0, lay 3.1, 2%',
+    'lay and back odds are 3.1 and 3.0, £10, 2%',
+    '£10 double chance at 3.0, lay 3.1, 2%',
     'BACK 10 AT 3.0 LAY 3.1 2%',
     ['£10 at 3.0, lay 3.1', '2'],
     ['£10 at 3.0, 2%', '3.1'],
@@ -60,6 +69,8 @@ const PHRASINGS: Record<string, (string | string[])[]> = {
   'qualifying 10 3.0 3.1 2 9.50': ['backed £10 at 3.0 and laid £9.50 at 3.1, 2%'],
   'freeSNR 10 5.0 5.2 0': [
     '£10 free bet at 5.0, lay 5.2, 0%',
+    '£10 free bet with no stake back at 5, lay 5.2, 0%',
+    ['£10 SR at 5, lay 5.2, 0%', 'not returned'],
     'SNR 10 at 5, lay 5.2, zero commission',
     'I have a £10 free bet, stake not returned. Back odds 4/1, lay odds 5.2, commission 0',
     'free bet £10 at 5 lay 5.2 0%, I don’t get the stake back',
@@ -71,6 +82,7 @@ const PHRASINGS: Record<string, (string | string[])[]> = {
   ],
   'freeSR 10 5.0 5.2 2': [
     '£10 free bet stake returned at 5.0, lay 5.2, 2%',
+    ['£10 free bet at 5, lay 5.2, 2%', 'mine returns the stake'],
     'SR free bet £10, back 5, lay 5.2, 2%',
     '£10 free bet (I get the stake back) at 5, lay 5.2, 2%',
     ['£10 free bet at 5, lay 5.2, 2%', 'stake returned'],
@@ -104,6 +116,10 @@ test.each([
   ['£10 or £20 at 3.0, lay 3.1, 2%', 'not sure'],
   ['£10 at 3.0, lay 3.1 or 3.2, 2%', 'not sure'],
   ['£10 at 3.0, lay 3.1, commission 0.02', 'not sure'],
+  ['£10 on number 4, lay 6.2, 2%', 'not sure'],
+  ['£10 on the 3.30 at Ascot, lay 6.2, 2%', 'not sure'],
+  ['twenty five pounds at 3.0, lay 3.1, 2%', 'What is the back stake?'],
+  ['£10 at 3.0 lay 3.1 2% for a free bet offer', 'Is this for'],
   ['£1k at 3.0, lay 3.1, 2%', 'not sure'],
   ['£10 at 2½, lay 3.6, 2%', 'not sure'],
   ['£10 at 2/1 on, lay 1.55, 2%', 'not sure'],
@@ -128,6 +144,10 @@ test('restates what it read, then gives the calculator’s figures', () => {
     'Standard Lay, as I read it: back stake £10, back odds 3.0, lay odds 3.1, commission 2%.\n\n' +
       'Lay stake: £9.74\nLiability: £20.45\nBack wins: −£0.45\nLay wins: −£0.45',
   );
+});
+
+test('says when a stake is the user’s own, and what it would suggest', () => {
+  expect(chat('backed £10 at 3.0 and laid £9.50 at 3.1, 2%').text).toContain('£9.74 would even out the results');
 });
 
 test('keeps the currency that was written, and otherwise uses the user’s', () => {

@@ -1,5 +1,1 @@
-import { TabScreen } from '@/ui';
-
-export default function AssistantRoute() {
-  return <TabScreen title="Assistant" />;
-}
+export { AssistantScreen as default } from '@/features/assistant/assistant-screen';

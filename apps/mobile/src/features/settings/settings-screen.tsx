@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { useEffect } from 'react';
+import { PremiumRow } from '@/features/premium/premium-row';
 import { openServerPage } from '@/services/links';
 import { refreshProfile } from '@/services/profile';
 import { useSession } from '@/services/session';
@@ -15,6 +16,9 @@ export function SettingsScreen() {
   const leavesApp = <Icon name="open-outline" size={18} />;
   return (
     <StackScreen title="Settings">
+      <Group>
+        <PremiumRow />
+      </Group>
       <MoneySettings />
       <ReminderSettings />
       <SectionTitle small title="About" />

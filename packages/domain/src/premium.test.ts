@@ -1,0 +1,22 @@
+import { expect, test } from 'vitest';
+import { holdsPremium, mayAddPendingBet } from './premium';
+
+const verified = { premium: true, expiresAt: null, lastVerifiedAt: '2026-03-10T12:00:00.000Z' };
+
+test.each([
+  ['on the seventh day offline', verified, '2026-03-17T12:00:00.000Z', true],
+  ['just after it', verified, '2026-03-17T12:00:00.001Z', false],
+  ['with the clock a day slow', verified, '2026-03-09T12:00:00.000Z', true],
+  ['with the clock wound back a year', verified, '2025-03-10T12:00:00.000Z', false],
+  ['once it has ended', { ...verified, expiresAt: '2026-03-11T00:00:00.000Z' }, '2026-03-11T00:00:00.000Z', false],
+  ['on the free tier', { ...verified, premium: false }, verified.lastVerifiedAt, false],
+  ['before it is known', null, verified.lastVerifiedAt, false],
+])('premium %s', (_when, entitlement, now, held) => expect(holdsPremium(entitlement, new Date(now))).toBe(held));
+
+test('the 51st pending bet needs premium', () => {
+  expect([mayAddPendingBet(49, false), mayAddPendingBet(50, false), mayAddPendingBet(5000, true)]).toEqual([
+    true,
+    false,
+    true,
+  ]);
+});

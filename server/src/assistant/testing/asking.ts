@@ -1,0 +1,24 @@
+import { onTestFinished } from 'vitest';
+import { startTestServer, type TestUser } from '../../testing';
+import { startModelServer, type Behaviour } from './model-server';
+
+export const ask = (user: Pick<TestUser, 'request'>, text = 'What is a qualifying bet?') =>
+  user.request('POST', '/assistant', { messages: [{ role: 'user', text }] });
+
+export const questionsLeft = async (user: TestUser) => (await user.request('GET', '/me')).body.questionsLeft;
+
+export const buyPremium = (user: TestUser, receipt = 'receipt') =>
+  user.request('POST', '/entitlement/verify', { store: 'test', receipt });
+
+/** A server with one user, closed when the test ends. */
+export async function serverWithUser(...[on, options]: Parameters<typeof startTestServer>) {
+  const server = await startTestServer(on, { allowTestPurchases: true, ...options });
+  onTestFinished(server.close);
+  return { server, user: await server.signUp() };
+}
+
+export async function modelEnv(...script: Behaviour[]) {
+  const model = await startModelServer(...script);
+  onTestFinished(model.close);
+  return { model, env: { ASSISTANT_URL: model.url, LOG_LEVEL: 'silent' } };
+}
