@@ -18,7 +18,7 @@ async function ask(page: Page, question: string) {
 test.beforeEach(async ({ page }) => {
   await signUp(page);
   await page.getByRole('tab', { name: 'Assistant' }).tap();
-  await expect(page.getByText('3 free questions left today · Education, not advice')).toBeVisible();
+  await expect(page.getByText('3 questions left today · Education, not advice')).toBeVisible();
 });
 
 test('Acceptance check 8: a free user’s fourth question of the day opens the Paywall', async ({
@@ -28,7 +28,7 @@ test('Acceptance check 8: a free user’s fourth question of the day opens the P
   consoleErrors.allowStatus(402);
   for (const question of ['What is a qualifying bet?', 'How do free bets work?', 'What is liability?'])
     await ask(page, question);
-  await expect(page.getByText('0 free questions left today')).toBeVisible();
+  await expect(page.getByText('0 questions left today')).toBeVisible();
   await expect(await ask(page, 'I can’t stop gambling')).toContainText('0808 8020 133');
 
   await send(page, 'What is value betting?');
@@ -45,7 +45,7 @@ test('a sum is asked about until it is whole, and its card opens the calculator 
 }) => {
   await expect(await ask(page, 'back £25 at 5/2 and lay at 3.6')).toContainText('What is the commission?');
   await expect(await ask(page, '5%')).toContainText('Lay stake: £24.65');
-  await expect(page.getByText('2 free questions left today')).toBeVisible();
+  await expect(page.getByText('2 questions left today')).toBeVisible();
 
   await page.getByRole('button', { name: 'Open in calculator' }).tap();
   await expect(page.getByRole('textbox', { name: 'Back odds' })).toHaveValue('3.5');
@@ -55,7 +55,7 @@ test('a sum is asked about until it is whole, and its card opens the calculator 
 
 test('a suggested prompt is answered, and the chat lasts until it is cleared', async ({ page }) => {
   await page.getByRole('button', { name: 'Explain qualifying bets' }).tap();
-  await expect(answers(page)).toContainText(/A qualifying bet is.*built-in guide/);
+  await expect(answers(page)).toContainText(/A qualifying bet is.*built-in guide/s);
   await page.reload();
   await expect(page.getByRole('button', { name: 'Open in calculator' })).toBeVisible();
   await expectAccessible(page);
@@ -73,7 +73,7 @@ test('a failed question is kept, can be tried again, and is counted once', async
   await page.getByRole('button', { name: 'Try again' }).tap();
   await expect(answers(page)).toContainText('Liability is');
   await expect(page.getByTestId('question')).toHaveCount(1);
-  await expect(page.getByText('2 free questions left today')).toBeVisible();
+  await expect(page.getByText('2 questions left today')).toBeVisible();
 });
 
 test('offline it says so, sends nothing and keeps what was typed', async ({ page, context }) => {

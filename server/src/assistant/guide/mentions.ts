@@ -56,7 +56,7 @@ const REWRITES: [RegExp, string][] = [
   // "3.0/3.1" is a pair of prices, not a fraction.
   [/(\d[.,]\d+)\/(?=\d)|(\d)\/(?=\d+\.\d)/g, '$1$2 '],
   [/((?:\bat|@|\bodds|\bof) ?\d+)(?:-| to )(\d+)(?![.,]?\d| on\b(?! \w))/g, '$1/$2'],
-  [/\b(?:how much|what)(?: \w+){0,4} (?:lay|back)\b(?! (?:is|was|odds|at|of|[\d@]))/g, 'calculate'],
+  [/\b(?:how much|what(?! if| about))(?: \w+){0,4} (?:lay|back)\b(?! (?:is|was|odds|at|of|[\d@]))/g, 'calculate'],
   [
     /\b(?:lay|back) (?:stake|amount|calc\w*)\b(?![ :=]*(?:is |of |was )?[£€$]?\d)|\bstandard lay\b|\blay (?:off )?(?=my|an? |the |this)/g,
     '',
@@ -101,6 +101,7 @@ function mentionsInClause(clause: string): Mention[] {
     const [before = '', after = ''] = gaps.slice(at);
     return {
       text,
+      before,
       after,
       upTo: gaps.slice(0, at + 1).join(' '),
       role: roleOf(text, before, after, at === numbers.length - 1),
@@ -109,17 +110,18 @@ function mentionsInClause(clause: string): Mention[] {
   // Sides usually lead their numbers, as in "back 3.0 lay 3.1", but may trail them, as in "3.0 back 3.1 lay".
   const prices = found.filter(({ role }) => role === 'odds' || role === 'bare');
   const sidesTrail = !sideIn(prices[0]?.upTo ?? '', 0) && prices.every(({ after }) => SIDE_AFTER.test(after));
-  return found.map(({ text, role, upTo, after }) => {
-    const trailing = SIDE_AFTER.test(after) ? sideIn(after, 0) : null;
-    const lone = found.length === 1;
-    return {
-      text: text.replace(/^([+-]?)[a-z]*[£€$]|[£€$%]$/g, '$1'),
-      role,
-      side:
-        role === 'stake' && !lone ? sideIn(upTo, -1) : sidesTrail ? (trailing ?? sideIn(upTo, -1)) : sideIn(upTo, -1),
-      currency: Object.entries(CURRENCY_SIGNS).find(([sign]) => text.includes(sign))?.[1],
-    };
-  });
+  function sideOf({ role, before, after, upTo }: (typeof found)[number]): Side | null {
+    const trailing = sidesTrail && SIDE_AFTER.test(after) ? sideIn(after, 0) : null;
+    if (role !== 'stake') return trailing ?? sideIn(upTo, -1);
+    // A stake shares the side of the price before it only when joined to it, as in "laid at 2.0 for £20".
+    return sideIn(before.trim() === 'for' ? upTo : before, -1) ?? (found.length === 1 ? trailing : null);
+  }
+  return found.map((number) => ({
+    text: number.text.replace(/^([+-]?)[a-z]*[£€$]|[£€$%]$/g, '$1'),
+    role: number.role,
+    side: sideOf(number),
+    currency: Object.entries(CURRENCY_SIGNS).find(([sign]) => number.text.includes(sign))?.[1],
+  }));
 }
 
 /** Takes lower-case text with single spaces. */

@@ -58,6 +58,14 @@ function followsUp(text: string, mentions: Mention[], named: BetType[], before: 
   );
 }
 
+/** On a change of type, only the inputs that still mean the same are kept. */
+function carriedOver(before: Calculation | null, type: BetType): Calculation['texts'] {
+  if (!before || before.type === type) return before?.texts ?? {};
+  const labels = slotsOfSum(before).map(({ label }) => label);
+  const kept = slotsOfSum(newDraft(type)).filter(({ label, suggested }) => !suggested && labels.includes(label));
+  return Object.fromEntries(kept.map(({ path }) => [path, before.texts[path]]));
+}
+
 /** A sum that the guide does not work out is never passed off as one that it does. */
 function decline(type: BetType, premium: boolean): Answer | null {
   const { calculatorName, inputs, hasLegs } = BET_TYPES[type];
@@ -142,7 +150,7 @@ export function answerSum({ text: message, earlier, premium, currency: home }: Q
     written === 'USD' && currencySymbol(home).endsWith('$') ? home : (written ?? before?.currency ?? home);
 
   const startsAfresh = stakes.length > 0 && has(mentions, 'odds') && before?.texts[`${stakes[0]?.side ?? 'back'}Stake`];
-  const known = startsAfresh ? { commission: before.texts.commission } : (before?.texts ?? {});
+  const known = startsAfresh ? { commission: before.texts.commission } : carriedOver(before, type);
   const texts = placeNumbers(type, mentions, known, before ? missingFrom(before)?.path : undefined);
   const sum = { ...newDraft(type, { ...known, ...texts }), currency };
   if (texts) return decline(type, premium) ?? finish(sum);

@@ -53,6 +53,7 @@ const PHRASINGS: Record<string, (string | string[])[]> = {
     'I accidentally backed £10 at 3.0, lay 3.1, 2%',
     'lay and back odds are 3.1 and 3.0, £10, 2%',
     '£10 double chance at 3.0, lay 3.1, 2%',
+    'back 3 lay 3.1 stake 10 comm 2%',
     'BACK 10 AT 3.0 LAY 3.1 2%',
     ['£10 at 3.0, lay 3.1', '2'],
     ['£10 at 3.0, 2%', '3.1'],
@@ -66,7 +67,10 @@ const PHRASINGS: Record<string, (string | string[])[]> = {
   'qualifying 25 3.5 3.6 2': ['back £25 at 5/2 and lay at 3.6 with 2% commission'],
   'qualifying 12.50 2.0 2.04 0': ['12,50 € at evens, lay 2,04, no commission'],
   'qualifying 1000 3.2 3.1 2': ['£1,000 at 3.2, lay 3.1, 2%'],
-  'qualifying 10 3.0 3.1 2 9.50': ['backed £10 at 3.0 and laid £9.50 at 3.1, 2%'],
+  'qualifying 10 3.0 3.1 2 9.50': [
+    'backed £10 at 3.0 and laid £9.50 at 3.1, 2%',
+    ['£10 at 3.0, lay 3.1, 2%', 'what if I only lay £9.50?'],
+  ],
   'freeSNR 10 5.0 5.2 0': [
     '£10 free bet at 5.0, lay 5.2, 0%',
     '£10 free bet with no stake back at 5, lay 5.2, 0%',
@@ -89,6 +93,8 @@ const PHRASINGS: Record<string, (string | string[])[]> = {
   ],
   'unwantedLay - 2.1 2.0 0 20': [
     'I laid £20 at 2.0 but forgot to back, back odds are now 2.1, 0%',
+    'laid at 2.0 for £20, back 2.1, 0%',
+    ['£20 at 1.9, lay 2.0, 0%', 'I forgot to back', '£20', '2.1'],
     'unwanted lay £20 at 2.0, back at 2.1, no commission',
     'Accidentally layed 20 at evens. Bookie is 2.1. 0% commission',
     'I laid £20 at 2.0, can back at 2.1, 0%',

@@ -55,7 +55,7 @@ export function Composer({ chat, online }: { chat: Chat; online: boolean }) {
         <IconButton icon="arrow-up" variant="primary" label="Send" disabled={!ready} onPress={send} />
       </View>
       <Txt variant="caption" tone="secondary" align="center">
-        {left !== null && `${counted(left, 'free question')} left today · `}Education, not advice
+        {left !== null && `${counted(left, 'question')} left today · `}Education, not advice
       </Txt>
     </View>
   );

@@ -1,20 +1,14 @@
 import { GUIDE_SIGN_OFF } from '@mbt/domain';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ChatMessage } from '@/storage/chat';
 import { radii, spacing, Txt, useColors } from '@/ui';
 import { CalculationCard } from './calculation-card';
 
-type Props = Pick<ViewProps, 'onLayout'> & { message: ChatMessage };
-
-export function MessageBubble({ message: { role, text, calculation }, onLayout }: Props) {
+export function MessageBubble({ message: { role, text, calculation } }: { message: ChatMessage }) {
   const colors = useColors();
   if (role === 'user') {
     return (
-      <View
-        onLayout={onLayout}
-        testID="question"
-        style={[styles.bubble, styles.question, { backgroundColor: colors.brandButton }]}
-      >
+      <View testID="question" style={[styles.bubble, styles.question, { backgroundColor: colors.brandButton }]}>
         <Txt selectable tone="onFill" accessibilityLabel={`You asked: ${text}`}>
           {text}
         </Txt>

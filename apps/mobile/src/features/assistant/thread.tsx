@@ -1,65 +1,56 @@
 import { useRef } from 'react';
-import { StyleSheet, type ScrollView } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import type { ChatMessage } from '@/storage/chat';
-import { Button, EmptyState, layout, Loading, Notice, PageScroll, spacing, useReduceMotion } from '@/ui';
+import { Button, EmptyState, layout, Loading, Notice, PageScroll, spacing } from '@/ui';
 import { MessageBubble } from './message-bubble';
 import { SuggestedPrompts } from './suggested-prompts';
 import type { Chat } from './use-chat';
 
 type Props = { chat: Chat; messages: ChatMessage[]; online: boolean };
 
+const bubbleOf = (message: ChatMessage) => <MessageBubble key={message.id} message={message} />;
+
 export function Thread({ chat, messages, online }: Props) {
-  const { waiting, failure } = chat;
+  const { waiting, failure, showEarlier } = chat;
   const scroller = useRef<ScrollView>(null);
-  const following = useRef({ id: '', top: 0, paused: false });
-  const reduceMotion = useReduceMotion();
-  const questions = messages.filter(({ role }) => role === 'user');
+  const scrolledFor = useRef('');
+  const latest = Math.max(0, messages.map(({ role }) => role).lastIndexOf('user'));
+  const asked = messages.filter(({ role }) => role === 'user').map(({ text }) => text);
   const unanswered = !waiting && messages.at(-1)?.role === 'user';
 
-  // The latest question goes to the top, so that a long answer is read from its start.
-  function follow() {
-    const { top, paused } = following.current;
-    if (!paused) scroller.current?.scrollTo({ y: top - spacing.sm, animated: waiting && !reduceMotion });
-  }
-  function noteLatest(id: string, top: number) {
-    following.current = { id, top, paused: following.current.paused && id === following.current.id };
-    follow();
-  }
-  function showEarlier() {
-    following.current.paused = true;
-    chat.showEarlier?.();
+  // The latest question goes to the top as its exchange grows, so that a long answer is read from its start.
+  function showLatest({ nativeEvent: { layout: box } }: LayoutChangeEvent) {
+    const state = `${messages.at(-1)?.id} ${Math.round(box.height)}`;
+    if (box.height === 0 || state === scrolledFor.current) return;
+    scrolledFor.current = state;
+    scroller.current?.scrollTo({ y: box.y - spacing.xs, animated: false });
   }
 
   return (
-    <PageScroll ref={scroller} onContentSizeChange={follow} contentContainerStyle={[layout.page, styles.thread]}>
-      {chat.showEarlier && <Button variant="link" small label="Show earlier messages" onPress={showEarlier} />}
-      {messages.length === 0 && (
-        <EmptyState
-          icon="school-outline"
-          title="Ask about matched betting"
-          text="Learn the method, or type a bet and have its lay worked out."
-        />
-      )}
-      {messages.map((message) => (
-        <MessageBubble
-          key={message.id}
-          message={message}
-          onLayout={({ nativeEvent }) => message === questions.at(-1) && noteLatest(message.id, nativeEvent.layout.y)}
-        />
-      ))}
-      {waiting && <Loading label="Waiting for the answer" />}
-      {(unanswered || failure) && (
-        <Notice
-          kind={failure && !chat.overLimit ? 'error' : 'info'}
-          text={failure ?? 'This question has not been answered.'}
-          action={unanswered && online ? { label: 'Try again', onPress: chat.retry } : undefined}
-        />
-      )}
-      {online && !waiting && !unanswered && (
-        <SuggestedPrompts asked={questions.map(({ text }) => text)} onPick={(prompt) => chat.ask(prompt)} />
-      )}
+    <PageScroll ref={scroller} contentContainerStyle={[layout.page, styles.thread]}>
+      {showEarlier && <Button variant="link" small label="Show earlier messages" onPress={showEarlier} />}
+      {messages.slice(0, latest).map(bubbleOf)}
+      <View key={messages[latest]?.id} onLayout={showLatest} aria-live="polite" style={styles.latest}>
+        {messages.length === 0 && (
+          <EmptyState
+            icon="school-outline"
+            title="Ask about matched betting"
+            text="Learn the method, or type a bet and have its lay worked out."
+          />
+        )}
+        {messages.slice(latest).map(bubbleOf)}
+        {waiting && <Loading label="Waiting for the answer" />}
+        {(unanswered || failure) && (
+          <Notice
+            kind={failure && !chat.overLimit ? 'error' : 'info'}
+            text={failure ?? 'This question has not been answered.'}
+            action={unanswered && online ? { label: 'Try again', onPress: chat.retry } : undefined}
+          />
+        )}
+        {online && !waiting && !unanswered && <SuggestedPrompts asked={asked} onPick={(prompt) => chat.ask(prompt)} />}
+      </View>
     </PageScroll>
   );
 }
 
-const styles = StyleSheet.create({ thread: { paddingBottom: spacing.md } });
+const styles = StyleSheet.create({ thread: { paddingBottom: spacing.md }, latest: { gap: spacing.md } });

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 import type { BillingService } from '@/services/billing/billing-service';
 import { useOnline } from '@/services/connection';
@@ -7,6 +8,7 @@ import { Button, goBack, Notice, toast, Txt } from '@/ui';
 type Step = 'purchase' | 'restore';
 
 export function PurchaseControls({ billing }: { billing: BillingService }) {
+  const navigation = useNavigation();
   const online = useOnline();
   const [running, setRunning] = useState<Step>();
   const [failure, setFailure] = useState<string>();
@@ -20,7 +22,7 @@ export function PurchaseControls({ billing }: { billing: BillingService }) {
     if (result.status === 'failure') setFailure(result.message);
     if (result.status !== 'success') return;
     toast.saved('Premium is on');
-    goBack();
+    if (navigation.isFocused()) goBack();
   }
 
   if (!online) return <Notice icon="cloud-offline-outline" text="Connect to get or restore Premium." />;
@@ -38,7 +40,7 @@ export function PurchaseControls({ billing }: { billing: BillingService }) {
       {offer.data && (
         <Txt variant="secondary" tone="secondary" align="center">
           {offer.data.terms}
-          {offer.data.test && '. This is a test and takes no money.'}
+          {offer.data.test && '.\nThis is a test and takes no money.'}
         </Txt>
       )}
       {(offer.data || offer.isPending) && (
