@@ -15,10 +15,7 @@ export async function fillFields(scope: Scope, texts: Record<string, string>) {
 
 export async function choose(page: Page, label: string, option: string) {
   await page.getByRole('combobox', { name: label, exact: true }).tap();
-  await page
-    .getByRole('option', { name: new RegExp(`^${option}(?! \\w*$)`) })
-    .first()
-    .tap();
+  await page.getByRole('option').getByText(option, { exact: true }).tap();
 }
 
 export interface AccountSpec {
@@ -96,6 +93,7 @@ export async function deleteBet(page: Page, event: string) {
 
 /** Drags a finger leftwards across a row. */
 export async function swipeLeft(page: Page, row: Locator) {
+  await row.tap({ trial: true });
   const { x, y, width, height } = (await row.boundingBox())!;
   const session = await page.context().newCDPSession(page);
   const touch = (type, across?) =>

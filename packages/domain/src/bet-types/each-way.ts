@@ -6,7 +6,7 @@ import { cashBack, layAgainst } from './single-bet';
 export const eachWay: BetTypeDescription = {
   name: 'Each-way',
   calculatorName: 'Each-Way',
-  explanation: 'Two bets in one, to win and to place. Lay each part in its own market.',
+  explanation: 'Two bets, to win and to place, each laid in its own market.',
   icon: 'ribbon-outline',
   inputs: ['backStake', 'backOdds', 'placeTerms', 'layOdds', 'placeLayOdds', 'commission'],
   suggests: ['layStake', 'placeLayStake'],

@@ -7,7 +7,7 @@ export const earlyPayout: BetTypeDescription = {
   ...SINGLE_BET,
   name: 'Early payout',
   calculatorName: 'Early Payout',
-  explanation: 'The bookmaker pays early, say at two goals up. If the team then fails to win, both bets win.',
+  explanation: 'Paid at two goals up? If the team then slips, both bets win.',
   icon: 'flash-outline',
   premiumCalculator: true,
   plan(figures) {

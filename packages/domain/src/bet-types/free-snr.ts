@@ -5,7 +5,7 @@ export const freeSNR: BetTypeDescription = {
   ...SINGLE_BET,
   name: 'Free bet SNR',
   calculatorName: 'Free Bet (SNR)',
-  explanation: 'Turn the usual free bet into cash. Stake not returned: a win pays only the winnings.',
+  explanation: 'Turn the usual free bet, stake not returned, into cash.',
   icon: 'gift-outline',
   freeStake: true,
   plan: (figures) =>

@@ -5,7 +5,7 @@ export const freeSR: BetTypeDescription = {
   ...SINGLE_BET,
   name: 'Free bet SR',
   calculatorName: 'Free Bet (SR)',
-  explanation: 'For the rarer free bet with the stake returned: a win pays the stake as well.',
+  explanation: 'Turn a free bet that returns its stake into cash.',
   icon: 'ticket-outline',
   freeStake: true,
   plan: (figures) =>

@@ -6,7 +6,7 @@ export const qualifying: BetTypeDescription = {
   ...SINGLE_BET,
   name: 'Qualifying',
   calculatorName: 'Standard Lay',
-  explanation: 'Back with your own money and lay it off, to unlock an offer for a small, known loss.',
+  explanation: 'Unlock an offer with your own money, for a small, known loss.',
   icon: 'swap-horizontal-outline',
   plan: (figures) => planSingle(figures, cashBack(dec(figures.backStake), dec(figures.backOdds))),
 };

@@ -47,7 +47,7 @@ function runningReturnLays(figures: Figures, legs: LiveLeg[], layOn: LayOn): Lay
 export const sequential: BetTypeDescription = {
   name: 'Sequential',
   calculatorName: 'Sequential Lay',
-  explanation: 'Lay an accumulator one leg at a time. Place the next lay only when the last leg has won.',
+  explanation: 'Lay an accumulator one leg at a time, as each one wins.',
   icon: 'layers-outline',
   inputs: ['backStake', 'commission', 'totalOdds'],
   suggests: [],

@@ -6,7 +6,7 @@ import { cashBack, winOrLose } from './single-bet';
 export const unwantedLay: BetTypeDescription = {
   name: 'Unwanted lay',
   calculatorName: 'Unwanted Lay',
-  explanation: 'Your lay was matched but the back bet never went on. Back it now to close the risk.',
+  explanation: 'Laid but never backed? Back it now to close the risk.',
   icon: 'arrow-undo-outline',
   inputs: ['layStake', 'layOdds', 'commission', 'backOdds'],
   suggests: ['backStake'],

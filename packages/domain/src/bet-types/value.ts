@@ -6,7 +6,7 @@ import { cashBack, winOrLose } from './single-bet';
 export const value: BetTypeDescription = {
   name: 'Value',
   calculatorName: 'Value Bet (EV)',
-  explanation: 'No lay: back at odds longer than the true chance. It pays on average, and any one bet can lose.',
+  explanation: 'No lay: back a price that is longer than the true chance.',
   icon: 'trending-up-outline',
   inputs: ['backStake', 'backOdds', 'probability', 'commission'],
   suggests: [],

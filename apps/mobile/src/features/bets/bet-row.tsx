@@ -34,7 +34,8 @@ export const BetRow = memo(function BetRow({ listed, accountName, first, last, f
   const store = useLocalStore();
   const { bet } = listed;
   const shown = figure(bet);
-  const status = shown.value === STATUS_NAMES.pending ? null : STATUS_NAMES[bet.status];
+  // The status stands once: as the row's value, or else here.
+  const detail = shown.value === STATUS_NAMES.pending ? accountName : STATUS_NAMES[bet.status];
   const actions: SwipeItem[] = [
     { label: 'Settle', icon: 'checkmark', kind: 'primary', onPress: () => onOpen(listed) },
     { label: 'Edit', icon: 'create-outline', onPress: () => editBet(bet) },
@@ -48,7 +49,7 @@ export const BetRow = memo(function BetRow({ listed, accountName, first, last, f
           leading={<Tile icon={betTypeIcon(bet.type)} />}
           title={bet.event}
           titleIcon={syncIcon(listed)}
-          subtitle={[BET_TYPES[bet.type].name, accountName, status].filter(Boolean).join(' · ')}
+          subtitle={[BET_TYPES[bet.type].name, detail].filter(Boolean).join(' · ')}
           {...shown}
           onPress={() => onOpen(listed)}
         />

@@ -6,7 +6,6 @@ import { DraftField } from '@/features/bets/draft/draft-field';
 import { draftFromParams, draftParams, type RouteParams } from '@/features/bets/draft/draft-params';
 import { LegsEditor } from '@/features/bets/draft/legs-editor';
 import { PremiumOnly } from '@/features/premium/premium-only';
-import { decimalMark } from '@/features/shared/format';
 import { MissingRecord } from '@/features/shared/missing-record';
 import { useSettings } from '@/services/settings';
 import { Button, Card, FieldRow, StackScreen, Txt } from '@/ui';
@@ -21,7 +20,7 @@ function Calculator({ type, params }: { type: BetType; params: RouteParams }) {
   const laid = lay !== 'none';
   const [draft, change] = useState(() =>
     draftFromParams(type, {
-      commission: numberText('commission', laid ? defaultCommission : '0', decimalMark),
+      commission: numberText('commission', laid ? defaultCommission : '0', '.'),
       ...params,
     }),
   );

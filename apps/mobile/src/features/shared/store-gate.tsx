@@ -23,6 +23,10 @@ async function open(userId: string): Promise<Opened> {
   return { store, queries };
 }
 
+// The router rewrites the address while it has no screens, so a browser returns to the one that it first asked for.
+const firstAddress = Platform.OS === 'web' ? window.location.href : null;
+const reload = () => (firstAddress ? window.location.replace(firstAddress) : void reloadAppAsync());
+
 function explain(error: unknown): string {
   if (error instanceof NewerDatabase) return error.message;
   return Platform.OS === 'web'
@@ -54,7 +58,7 @@ function UserStore({ userId, children }: PropsWithChildren<{ userId: string }>) 
           icon="alert-circle-outline"
           title="Can’t open your bets"
           text={failure}
-          actions={[{ label: 'Reload', onPress: () => void reloadAppAsync() }]}
+          actions={[{ label: 'Reload', onPress: reload }]}
         />
       </StackScreen>
     );

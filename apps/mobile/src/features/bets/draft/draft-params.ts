@@ -14,9 +14,13 @@ export type RouteParams = Record<string, string | string[] | undefined>;
 
 const EVERY_FIELD = { laid: true, converts: false, backedAtExchange: false };
 
+/** Links write numbers with a decimal point, so that one means the same on any device. Swapping twice undoes it. */
+const swapMarks = (text: string) =>
+  decimalMark === '.' ? text : text.replace(/[.,]/g, (mark) => (mark === '.' ? ',' : '.'));
+
 /** A draft as a link's query: each field's text by its path. */
 export function draftParams({ type, texts, method, legs }: Draft): Record<string, string> {
-  const typed = Object.entries(texts).filter((entry): entry is [string, string] => Boolean(entry[1]));
+  const typed = Object.entries(texts).flatMap(([path, text]) => (text ? [[path, swapMarks(text)]] : []));
   return { type, ...Object.fromEntries(typed), ...(BET_TYPES[type].hasLegs && { method, legs: legs.join() }) };
 }
 
@@ -24,10 +28,7 @@ export function draftParams({ type, texts, method, legs }: Draft): Record<string
 export function draftFromParams(type: BetType, params: RouteParams): Draft {
   const texts = allSlots(type, EVERY_FIELD, LEG_COUNT.max).flatMap(({ path }) => {
     const text = params[path];
-    // A link may come from the assistant, which always writes a point.
-    return typeof text === 'string'
-      ? [[path, /^\d+\.\d+$/.test(text) ? text.replace('.', decimalMark) : text] as const]
-      : [];
+    return typeof text === 'string' ? [[path, swapMarks(text)] as const] : [];
   });
   const draft = newDraft(type, Object.fromEntries(texts));
   const results = typeof params.legs === 'string' ? params.legs.split(',') : [];

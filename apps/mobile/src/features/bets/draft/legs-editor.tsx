@@ -5,7 +5,7 @@ import type { DraftEditor } from './draft-editor';
 import { DraftField } from './draft-field';
 
 const METHODS: Option<LayMethod>[] = [
-  { value: 'level', label: 'Level', description: 'The same profit whichever leg loses, or if they all win.' },
+  { value: 'level', label: 'Level', description: 'The same profit whatever happens.' },
   {
     value: 'runningReturn',
     label: 'Running return',

@@ -52,7 +52,7 @@ export function CurrentLeg({ bet, settling: { editor, asTyped }, onSave }: Props
             <Button
               variant="secondary"
               small
-              label="Save this lay"
+              label="Save lay"
               disabled={Object.keys(editor.problems).length > 0}
               onPress={() => onSave(placed)}
             />

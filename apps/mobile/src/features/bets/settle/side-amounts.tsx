@@ -47,7 +47,7 @@ export function SideAmounts({ bet, settling }: { bet: Bet; settling: Settling })
   };
   return (
     <Card>
-      <FieldRow minWidth={120}>{[sideField('back'), sideField('lay')]}</FieldRow>
+      <FieldRow minWidth={110}>{[sideField('back'), sideField('lay')]}</FieldRow>
     </Card>
   );
 }
