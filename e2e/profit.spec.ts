@@ -140,7 +140,7 @@ test('a bookmaker’s detail adds its lays to its own profit', async ({ page }) 
     'Actual+£17.78',
     'Worst case−£1.14',
   ]);
-  await expect(page.getByTestId('account-stats')).toContainText('Last bet30 Jun 2026');
+  await expect(page.getByTestId('account-stats')).toContainText('Last bet 30 Jun 2026');
   await expect(lines(page, 'by-type')).toHaveText([/Free bet SNR.*£0\.00/, /Qualifying.*−£25\.00/]);
   await expectAccessible(page);
 
@@ -161,7 +161,7 @@ test('an exchange’s detail shows its commission, its liability and its own sid
   await open(page);
   await button(page, /Kestrel/).tap();
   await expect(page.getByTestId('account-profit')).toHaveText('−£8.36');
-  await expect(page.getByTestId('account-stats')).toContainText(/Commission£0\.88.*Open liability£51\.14/);
+  await expect(page.getByTestId('account-stats')).toContainText(/Commission paid£0\.88.*Open liability£51\.14/);
   await expect(lines(page, 'by-bookmaker')).toHaveText([/Redline.*\+£42\.78/, /Harbour.*−£51\.14/]);
   await page.getByRole('radio', { name: 'Settled' }).tap();
   await expect(rows(page)).toHaveText([/Luton.*\+£18\.92/, /Derby.*−£51\.14/, /Leeds.*\+£23\.86/]);

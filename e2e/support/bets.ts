@@ -96,7 +96,7 @@ export async function swipeLeft(page: Page, row: Locator) {
   await row.tap({ trial: true });
   const { x, y, width, height } = (await row.boundingBox())!;
   const session = await page.context().newCDPSession(page);
-  const touch = (type, across?) =>
+  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', across?: number) =>
     session.send('Input.dispatchTouchEvent', {
       type,
       touchPoints: across ? [{ x: x + width * across, y: y + height / 2 }] : [],

@@ -10,7 +10,7 @@ const AMOUNT = /^([+−-]?)(\D*)(\d.*?)((?:[.,]\d{2})?\D*)$/;
 
 /** A little over the true width in ems of bold system digits, so the size is known without measuring the text. */
 const emWidth = (text: string) =>
-  [...text].reduce((sum, letter) => sum + (/[.,\s]/.test(letter) ? 0.28 : /[A-Z%]/.test(letter) ? 0.8 : 0.64), 0);
+  [...text].reduce((sum, letter) => sum + (/[.,\s]/.test(letter) ? 0.3 : /[A-Z%]/.test(letter) ? 0.8 : 0.68), 0);
 
 type Props = {
   value: string;
@@ -35,7 +35,7 @@ export function BigFigure({ value, tone = 'text', quietPence = true, trailing, o
     <View style={styles.line}>
       <Box
         {...(onPress && { onPress })}
-        style={[styles.figure, { flexBasis: ems * 32 }]}
+        style={[styles.figure, { flexBasis: ems * 30 }]}
         onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
       >
         <Txt variant="figure" tone={tone} tabular allowFontScaling={false} testID={testID} style={{ fontSize }}>

@@ -1,5 +1,5 @@
 import { Children, type PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../theme/tokens';
 import { Tappable } from './tappable';
 import { Txt, type Tone } from './txt';
@@ -29,12 +29,14 @@ export function StatRow({ children }: PropsWithChildren) {
   return <View style={styles.row}>{children}</View>;
 }
 
-/** Stats in three columns that line up. One that is too wide for its column takes the room that it needs. */
+/** Stats in columns that line up: three, or two where room is short. One that is too wide for its column takes the room that it needs. */
 export function StatGrid({ children }: PropsWithChildren) {
+  const { width, fontScale } = useWindowDimensions();
+  const minWidth = width / fontScale < 360 ? '50%' : '33.3%';
   return (
     <View style={styles.grid}>
       {Children.map(children, (stat) => (
-        <View style={styles.cell}>{stat}</View>
+        <View style={[styles.cell, { minWidth }]}>{stat}</View>
       ))}
     </View>
   );
@@ -43,6 +45,6 @@ export function StatGrid({ children }: PropsWithChildren) {
 const styles = StyleSheet.create({
   stat: { flexGrow: 1, minWidth: '28%', maxWidth: '100%' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, marginRight: -spacing.md },
-  cell: { minWidth: '33.3%', maxWidth: '100%', paddingRight: spacing.sm },
+  cell: { maxWidth: '100%', paddingRight: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.sm },
 });

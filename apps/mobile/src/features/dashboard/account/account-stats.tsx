@@ -1,7 +1,7 @@
 import { countOf, stakedWith, type Account, type Selection, type Sum } from '@mbt/domain';
 import type { ReactNode } from 'react';
 import { NO_FIGURE } from '@/features/shared/format';
-import { Card, Stat, StatGrid } from '@/ui';
+import { Card, Stat, StatGrid, Txt } from '@/ui';
 import { openBets } from '../drill-down/links';
 import { CountStat, FigureStat } from '../figures/figure-parts';
 import { usePurse } from '../figures/purse';
@@ -23,12 +23,13 @@ function Stats({ account, report, children }: AccountProps & { children: ReactNo
         <CountStat label="Void" totals={decided} bets={bets('void')} />
         <CountStat label="Pending" totals={pending} bets={bets('pending')} note={anyDate} />
         {children}
-        <Stat
-          label="Last bet"
-          value={lastBetDay ? dayName(lastBetDay) : NO_FIGURE}
-          note={anyDate || filter.type ? 'not filtered' : undefined}
-        />
       </StatGrid>
+      {lastBetDay && (
+        <Txt variant="caption" tone="secondary">
+          Last bet {dayName(lastBetDay)}
+          {(anyDate || filter.type) && ', whatever the filter'}
+        </Txt>
+      )}
     </Card>
   );
 }
@@ -73,8 +74,6 @@ export function ExchangeStats({ account, report }: AccountProps) {
   return (
     <Stats account={account} report={report}>
       <FigureStat
-        label="Commission"
-        note="paid"
         totals={decided}
         figure={{ sum: 'commission', bets: { ...betsUnder(filter), accountId } }}
         purse={purse}

@@ -14,11 +14,9 @@ export function FigureRow({ totals, figure, purse, ...row }: Props & RowProps) {
   return <Row chevron {...row} {...shown} onPress={() => openBets(figure)} />;
 }
 
-export function FigureStat({ totals, figure, purse, label, note }: Props & { label?: string; note?: string }) {
+export function FigureStat({ totals, figure, purse, note }: Props & { note?: string }) {
   const { value } = showSum(figure.sum, amountsOf(totals, figure), purse);
-  return (
-    <Stat label={label ?? SUM_LOOKS[figure.sum].name} value={value} note={note} onPress={() => openBets(figure)} />
-  );
+  return <Stat label={SUM_LOOKS[figure.sum].name} value={value} note={note} onPress={() => openBets(figure)} />;
 }
 
 type CountProps = { label: string; totals: readonly TypedTotals[]; bets: Selection; note?: string };

@@ -9,18 +9,13 @@ const OPTIONS: Option<ProfitView>[] = [
   { value: 'earned', label: VIEW_NAMES.earned },
 ];
 
-const EXPLANATIONS: Record<ProfitView, string> = {
-  account: 'Each account’s own wins and losses, as on its statement.',
-  earned: 'What a bookmaker’s offers made you, with their lays added.',
-};
-
 export function ViewSwitch() {
   const view = useProfitChoices((choices) => choices.view);
   return (
     <>
       <Segmented label="Profit view" options={OPTIONS} value={view} onChange={(next) => choose({ view: next })} />
       <Txt variant="caption" tone="secondary" align="center">
-        {EXPLANATIONS[view]}
+        Account profit matches a statement. Earned adds the lays.
       </Txt>
     </>
   );

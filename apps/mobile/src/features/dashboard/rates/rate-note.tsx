@@ -27,7 +27,7 @@ export function RateNote({ amounts, purse }: { amounts: Amounts; purse: Purse })
   return (
     <Tappable testID="rate-note" onPress={() => router.push('/rates')} style={styles.note}>
       <Txt variant="caption" tone="secondary" align="center">
-        Converted at {rates.map((rate) => `${rateName(rate)} (${rateDay(rate)})`).join(', ')}.{' '}
+        At {rates.map((rate) => `${rateName(rate)} (${rateDay(rate)})`).join(', ')}.{' '}
         <Txt variant="caption" tone="brand">
           Change
         </Txt>
