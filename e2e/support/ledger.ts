@@ -1,30 +1,13 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Account, Bet, Unstamped } from '@mbt/domain';
 import { expect, type Page } from '@playwright/test';
-import { putChange } from '../../apps/mobile/src/storage/outbox';
-import { putRecords } from '../../apps/mobile/src/storage/records';
-import { openNodeStore } from '../../apps/mobile/src/storage/testing/node-store';
+import { require } from 'tsx/cjs/api';
+import type * as Storage from '../../apps/mobile/src/storage/testing/build-database';
 
-export interface Ledger {
-  accounts: Unstamped<Account>[];
-  bets: Unstamped<Bet>[];
-}
-
-const BATCH = 5000;
-
-/** The accounts are queued for the server, so that it accepts later changes. The bets count as synced long ago. */
-async function buildDatabase(file: string, { accounts, bets }: Ledger): Promise<void> {
-  const store = await openNodeStore(file);
-  await store.write(async (sql) => {
-    for (const account of accounts) await putChange(sql, store, 'account', account);
-    const stamped = bets.map((bet) => ({ ...bet, updatedAt: bet.createdAt, deleted: false }));
-    for (let start = 0; start < bets.length; start += BATCH)
-      await putRecords(sql, 'bet', stamped.slice(start, start + BATCH));
-  });
-  await store.close();
-}
+// The app's files are not ES modules, and Playwright cannot import them by name.
+const { buildDatabase }: typeof Storage = require('../../apps/mobile/src/storage/testing/build-database.ts', import.meta
+  .url);
 
 /** Runs in the page. expo-sqlite keeps each file behind a 4,096-byte header that begins with the file's path. */
 async function replaceDatabase(input: HTMLInputElement): Promise<void> {
@@ -41,7 +24,7 @@ async function replaceDatabase(input: HTMLInputElement): Promise<void> {
 }
 
 /** Gives the signed-in user a database that the app's own storage code has built, and opens the Dashboard on it. */
-export async function installLedger(page: Page, ledger: Ledger): Promise<void> {
+export async function installLedger(page: Page, ledger: Storage.Ledger): Promise<void> {
   const folder = await mkdtemp(join(tmpdir(), 'mbt-ledger-'));
   const file = join(folder, 'ledger.db');
   const { origin } = new URL(page.url());
