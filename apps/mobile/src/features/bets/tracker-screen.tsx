@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { SyncNotice } from '@/features/sync/sync-notice';
 import type { BetFilter } from '@/storage/bet-pages';
 import { layout, TabScreen, useDockSpace } from '@/ui';
 import { BetFilterChips } from './bet-filter-chips';
@@ -23,7 +24,13 @@ export function TrackerScreen() {
         <BetFilterChips filter={filter} onChange={setFilter} />
       </View>
       {/* A new filter starts at the top of its list. */}
-      <BetList key={JSON.stringify(filter)} filter={filter} empty={empty} bottomSpace={useDockSpace()} />
+      <BetList
+        key={JSON.stringify(filter)}
+        filter={filter}
+        header={<SyncNotice />}
+        empty={empty}
+        bottomSpace={useDockSpace()}
+      />
     </TabScreen>
   );
 }

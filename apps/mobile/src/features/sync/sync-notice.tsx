@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
+import { View } from 'react-native';
 import { counted } from '@/features/shared/format';
 import { useStored } from '@/features/shared/stored';
 import { readProgress, type Download } from '@/sync/position';
 import { countToReview } from '@/sync/review';
-import { Card, Notice, ProgressBar, Txt } from '@/ui';
+import { Card, layout, Notice, ProgressBar, Txt } from '@/ui';
 import { useSyncHealth } from './sync-health';
 
 function DownloadProgress({ done, total, queued }: Download & { queued: boolean }) {
@@ -37,18 +38,26 @@ const review = (accessibilityLabel: string) => ({
   onPress: () => router.push('/conflicts'),
 });
 
-/** Says when the lists are incomplete, or when sync needs the user. Otherwise it draws nothing. */
+/** Says when this device lacks some of the user's bets. Otherwise it draws nothing. */
+export function HistoryNotice() {
+  const progress = useStored(['syncProgress'], readProgress);
+  if (progress?.since === null) return <NothingDownloaded />;
+  return progress?.download ? <DownloadProgress {...progress.download} queued={progress.queued} /> : null;
+}
+
+/** Stands in for a screen whose totals are withheld. */
+export const TotalsWait = () => (
+  <View style={layout.page}>
+    <HistoryNotice />
+  </View>
+);
+
+/** The history notice, and a way to whatever sync needs the user to decide. */
 export function SyncNotice() {
-  const state = useStored(['syncNotice'], async (sql) => ({
-    ...(await readProgress(sql)),
-    ...(await countToReview(sql)),
-  }));
-  if (!state) return null;
-  const { since, download, queued, conflicts, rejections } = state;
+  const { conflicts = 0, rejections = 0 } = useStored(['toReviewCount'], countToReview) ?? {};
   return (
     <>
-      {since === null && <NothingDownloaded />}
-      {download && <DownloadProgress {...download} queued={queued} />}
+      <HistoryNotice />
       {conflicts > 0 && (
         <Notice
           kind="warning"

@@ -6,6 +6,7 @@ import { BetList } from '@/features/bets/bet-list';
 import { ownProfit } from '@/features/bets/bet-row';
 import { MissingRecord } from '@/features/shared/missing-record';
 import { useAccounts } from '@/features/shared/stored';
+import { HistoryNotice, TotalsWait } from '@/features/sync/sync-notice';
 import { IconButton, SectionTitle, Segmented, StackScreen, Txt, useBottomGap, type Option } from '@/ui';
 import { openBets } from '../drill-down/links';
 import { rowFigure } from '../drill-down/row-figure';
@@ -70,12 +71,13 @@ function AccountDetail({ account }: { account: Account }) {
     [view, accountId],
   );
   const figures = useMemo(() => report && <Figures account={account} report={report} />, [account, report]);
-  if (!report) return null;
+  if (!report) return <TotalsWait />;
 
   const addBet = { label: 'Add Bet', onPress: () => router.push({ pathname: '/bet/new', params: { accountId } }) };
   const actions = account.archived ? [] : [addBet];
   const header = (
     <>
+      <HistoryNotice />
       {figures}
       <SectionTitle title="Bets" action={report.lastBetDay ? actions[0] : undefined} />
       {report.lastBetDay && <Segmented label="Status" options={STATUSES} value={status} onChange={setStatus} />}

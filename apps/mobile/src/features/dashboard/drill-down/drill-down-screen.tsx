@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { BetList } from '@/features/bets/bet-list';
 import { counted, NO_FIGURE } from '@/features/shared/format';
 import { useAccounts } from '@/features/shared/stored';
+import { HistoryNotice, TotalsWait } from '@/features/sync/sync-notice';
 import { BigFigure, EmptyState, goBack, spacing, StackScreen, Txt, useBottomGap } from '@/ui';
 import { Headline } from '../figures/headline';
 import { sideBySide, usePurse } from '../figures/purse';
@@ -51,6 +52,7 @@ function Restatement({ drillDown, totals }: { drillDown: DrillDown; totals: Type
           </Txt>
         )}
       </View>
+      <HistoryNotice />
       <RateNote amounts={amounts} purse={purse} />
     </View>
   );
@@ -73,7 +75,7 @@ function BetsBehind({ drillDown }: { drillDown: DrillDown }) {
   );
   const figure = useCallback((bet: Bet) => rowFigure(bet, drillDown), [drillDown]);
   const bottomSpace = useBottomGap();
-  if (!totals) return null;
+  if (!totals) return <TotalsWait />;
   const header = <Restatement drillDown={drillDown} totals={totals} />;
   return <BetList filter={bets} header={header} empty={EMPTY} figure={sum && figure} bottomSpace={bottomSpace} />;
 }
