@@ -28,7 +28,7 @@ export async function installLedger(page: Page, ledger: Storage.Ledger): Promise
   const folder = await mkdtemp(join(tmpdir(), 'mbt-ledger-'));
   const file = join(folder, 'ledger.db');
   const { origin } = new URL(page.url());
-  await buildDatabase(file, ledger, queued);
+  await buildDatabase(file, ledger);
   await page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '<input type="file">' }), {
     times: 1,
   });

@@ -6,15 +6,18 @@ import { openNodeStore } from './node-store';
 export interface Ledger {
   accounts: Unstamped<Account>[];
   bets: Unstamped<Bet>[];
+  /** Bets that have yet to be pushed. */
+  queued?: Unstamped<Bet>[];
 }
 
 const BATCH = 5000;
 
 /** The accounts are queued for the server, so that it accepts later changes. The bets count as synced long ago. */
-export async function buildDatabase(file: string, { accounts, bets }: Ledger): Promise<void> {
+export async function buildDatabase(file: string, { accounts, bets, queued = [] }: Ledger): Promise<void> {
   const store = await openNodeStore(file);
   await store.write(async (sql) => {
     for (const account of accounts) await putChange(sql, store, 'account', account);
+    for (const bet of queued) await putChange(sql, store, 'bet', bet);
     const stamped = bets.map((bet) => ({ ...bet, updatedAt: bet.createdAt, deleted: false }));
     for (let start = 0; start < bets.length; start += BATCH)
       await putRecords(sql, 'bet', stamped.slice(start, start + BATCH));
