@@ -1,4 +1,21 @@
-import { becomePremium, expect, expectAccessible, makeTestPurchase, signUp, test } from './support';
+import { aBet, anAccount } from '@mbt/domain/testing';
+import {
+  becomePremium,
+  betRow,
+  button,
+  field,
+  fillBetForm,
+  fillFields,
+  openTab,
+  QUALIFIER,
+  settleBet,
+  expect,
+  expectAccessible,
+  makeTestPurchase,
+  signUp,
+  test,
+} from './support';
+import { installLedger } from './support/ledger';
 
 const DAY = 86_400_000;
 
@@ -40,4 +57,51 @@ test('premium is trusted for 7 days with no server, and returns with it', async 
   await page.unroute('**/me');
   await page.reload();
   await expect(row).toContainText('Active until');
+});
+
+test('the 51st pending bet opens the Paywall over its form, and a lapse takes no bet away', async ({ page }) => {
+  const accounts = [anAccount({ name: 'Redline' }), anAccount({ name: 'Kestrel', kind: 'exchange' })] as const;
+  await signUp(page);
+  await installLedger(page, { accounts: [...accounts], bets: Array.from({ length: 50 }, () => aBet(...accounts)) });
+  await button(page, 'Add bet').tap();
+  await fillBetForm(page, { event: 'One too many', back: 'Redline', lay: 'Kestrel' });
+  await button(page, 'Save').tap();
+  await expect(page.getByRole('heading', { name: 'You have reached 50 pending bets' })).toBeVisible();
+  await button(page, 'Back').tap();
+  await expect(field(page, 'Event')).toHaveValue('One too many');
+
+  await button(page, 'Save').tap();
+  await makeTestPurchase(page);
+  await button(page, 'Save').tap();
+  await expect(betRow(page, 'One too many')).toBeVisible();
+
+  await page.clock.setSystemTime(Date.now() + 31 * DAY);
+  await page.goto('/settings');
+  await expect(page.getByText('You are on the free plan')).toBeVisible();
+  await page.goto('/tracker');
+  await betRow(page, 'One too many').tap();
+  await button(page, 'Edit').tap();
+  await field(page, 'Event').fill('Still mine');
+  await button(page, 'Save').tap();
+  await settleBet(page, 'Still mine', 'Lay');
+  await expect(betRow(page, 'Still mine').getByRole('img', { name: /sync/i })).toBeHidden();
+
+  await openTab(page, 'Dashboard');
+  await expect(page.getByTestId('pending-count')).toContainText('50 bets');
+  await expect(page.getByTestId('locked-charts')).toBeVisible();
+});
+
+test('a locked calculator leads to the Paywall, and works after the purchase, offline too', async ({
+  page,
+  context,
+  consoleErrors,
+}) => {
+  consoleErrors.allowNetworkFailures();
+  await signUp(page);
+  await page.goto('/calculator/earlyPayout');
+  await page.getByTestId('locked-calculators').tap();
+  await makeTestPurchase(page);
+  await context.setOffline(true);
+  await fillFields(page, QUALIFIER);
+  await expect(page.getByText('Paid early, fails to win').first()).toBeVisible();
 });
