@@ -76,7 +76,8 @@ test('a failed question is kept, can be tried again, and is counted once', async
   await expect(page.getByText('2 questions left today')).toBeVisible();
 });
 
-test('offline it says so, sends nothing and keeps what was typed', async ({ page, context }) => {
+test('offline it says so, sends nothing and keeps what was typed', async ({ page, context, consoleErrors }) => {
+  consoleErrors.allowNetworkFailures();
   const field = page.getByRole('textbox', { name: 'Your question' });
   await context.setOffline(true);
   await expect(page.getByText('Assistant needs a connection')).toBeVisible();
