@@ -1,3 +1,4 @@
+import { priceBet } from '@mbt/domain';
 import { aBet, anAccount } from '@mbt/domain/testing';
 import {
   becomePremium,
@@ -62,7 +63,10 @@ test('premium is trusted for 7 days with no server, and returns with it', async 
 test('the 51st pending bet opens the Paywall over its form, and a lapse takes no bet away', async ({ page }) => {
   const accounts = [anAccount({ name: 'Redline' }), anAccount({ name: 'Kestrel', kind: 'exchange' })] as const;
   await signUp(page);
-  await installLedger(page, { accounts: [...accounts], bets: Array.from({ length: 50 }, () => aBet(...accounts)) });
+  await installLedger(page, {
+    accounts: [...accounts],
+    bets: Array.from({ length: 50 }, () => priceBet(aBet(...accounts))),
+  });
   await button(page, 'Add bet').tap();
   await fillBetForm(page, { event: 'One too many', back: 'Redline', lay: 'Kestrel' });
   await button(page, 'Save').tap();
