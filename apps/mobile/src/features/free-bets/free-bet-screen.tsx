@@ -1,11 +1,12 @@
 import { BET_TYPES, type Bet } from '@mbt/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { MissingRecord } from '@/features/shared/missing-record';
 import { useLocalStore } from '@/features/shared/stored';
 import { syncIcon } from '@/features/shared/sync-icon';
 import { readFreeBet, type ListedFreeBet } from '@/storage/free-bets';
 import { readRecord } from '@/storage/records';
-import { Button, EmptyState, Group, Notice, Row, StackScreen } from '@/ui';
+import { Button, Group, Notice, Row, StackScreen } from '@/ui';
 import { askToDeleteFreeBet } from './delete-free-bet';
 import { expiryText } from './expiry-text';
 import { FreeBetFields } from './free-bet-fields';
@@ -73,16 +74,5 @@ export function FreeBetScreen({ id }: { id: string }) {
     return listed && { listed, usedBy: listed.usedBetId ? await readRecord(sql, 'bet', listed.usedBetId) : null };
   });
   if (found) return <OpenFreeBet {...found} />;
-  return (
-    <StackScreen title={TITLE}>
-      {found === null && (
-        <EmptyState
-          icon="gift-outline"
-          title="This free bet is gone"
-          text="It was deleted, here or on another device."
-          actions={[{ label: 'See your free bets', onPress: () => router.dismissTo('/free-bets') }]}
-        />
-      )}
-    </StackScreen>
-  );
+  return found === null ? <MissingRecord noun="free bet" /> : <StackScreen title={TITLE} />;
 }

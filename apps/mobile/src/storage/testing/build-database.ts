@@ -1,4 +1,4 @@
-import type { Account, Bet, Unstamped } from '@mbt/domain';
+import type { Account, Bet, FreeBet, Unstamped } from '@mbt/domain';
 import { putChange } from '../outbox';
 import { putRecords } from '../records';
 import { openNodeStore } from './node-store';
@@ -6,6 +6,7 @@ import { openNodeStore } from './node-store';
 export interface Ledger {
   accounts: Unstamped<Account>[];
   bets: Unstamped<Bet>[];
+  freeBets?: FreeBet[];
   /** Bets that have yet to be pushed. */
   queued?: Unstamped<Bet>[];
 }
@@ -13,11 +14,15 @@ export interface Ledger {
 const BATCH = 5000;
 
 /** The accounts are queued for the server, so that it accepts later changes. The bets count as synced long ago. */
-export async function buildDatabase(file: string, { accounts, bets, queued = [] }: Ledger): Promise<void> {
+export async function buildDatabase(
+  file: string,
+  { accounts, bets, queued = [], freeBets = [] }: Ledger,
+): Promise<void> {
   const store = await openNodeStore(file);
   await store.write(async (sql) => {
     for (const account of accounts) await putChange(sql, store, 'account', account);
     for (const bet of queued) await putChange(sql, store, 'bet', bet);
+    await putRecords(sql, 'freeBet', freeBets);
     const stamped = bets.map((bet) => ({ ...bet, updatedAt: bet.createdAt, deleted: false }));
     for (let start = 0; start < bets.length; start += BATCH)
       await putRecords(sql, 'bet', stamped.slice(start, start + BATCH));

@@ -56,6 +56,7 @@ export function DashboardScreen() {
     <BrandScreen header={<OverviewHeader overview={overview} />}>
       <SyncNotice />
       {overview && (overview.hasBets ? <Report overview={overview} /> : <FirstBet />)}
+      {overview?.hasBets === false && <ExpiringFreeBets />}
     </BrandScreen>
   );
 }
