@@ -58,7 +58,7 @@ test('Acceptance check 6: a linked bet marks its free bet used, and deleting the
   await expectStatus(page, 'Available');
 
   await startSnrBet(page);
-  await choose(page, 'Free bet', '£10.00');
+  await choose(page, 'Free bet', '£10.00, expiry 10 Jan 16:00');
   await expect(field(page, 'Back stake')).toHaveValue('10');
   await finishBet(page);
   await expectStatus(page, 'Used');
