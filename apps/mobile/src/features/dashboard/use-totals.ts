@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
-import { useLocalStore, useStored } from '@/features/shared/stored';
+import { useLocalStore } from '@/features/shared/stored';
+import { useInView } from '@/features/shared/use-in-view';
 import { useSyncHealth } from '@/features/sync/sync-health';
 import { api } from '@/services/api';
 import type { LocalStore } from '@/storage/local-store';
@@ -38,12 +39,19 @@ function useServerTotals<T>(key: QueryKey, report: Report<T>, checkpoint: string
  * During a download the device's totals would be partial: the server's stand in while nothing is queued, or none do.
  */
 export function useTotals<T>(key: QueryKey, report: Report<T>): T | undefined {
-  const local = useStored(['totals', ...key], async (sql) => {
+  const store = useLocalStore();
+  const inView = useInView();
+  const readLocal = async (sql: Sql) => {
     const progress = await readProgress(sql);
     return {
       ...progress,
       totals: progress.download ? undefined : await report((query) => readTotals(sql, query), sql),
     };
+  };
+  const { data: local } = useQuery({
+    queryKey: ['totals', ...key],
+    queryFn: ({ signal }) => inView(signal).then(() => store.read(readLocal)),
+    placeholderData: keepPreviousData,
   });
   const fromServer = useServerTotals(key, report, local?.download && !local.queued ? local.checkpoint : null);
   const awaitingHistory = useSyncHealth(({ overdue }) => !overdue && local?.since === null);

@@ -61,9 +61,11 @@ function AccountDetail({ account }: { account: Account }) {
   const [status, setStatus] = useState<BetStatus | 'all'>('all');
   const bottomSpace = useBottomGap();
 
+  // The list follows the figures' own filter, so it is read after them and always agrees with them.
+  const shown = report?.filter ?? filter;
   const listed = useMemo(
-    () => ({ ...betsUnder(filter), accountId, status: status === 'all' ? undefined : status }),
-    [filter, accountId, status],
+    () => ({ ...betsUnder(shown), accountId, status: status === 'all' ? undefined : status }),
+    [shown, accountId, status],
   );
   const figure = useCallback(
     (bet: Bet) =>

@@ -24,15 +24,16 @@ export function ExchangeReport({ account, report }: AccountProps) {
   return (
     <>
       <ExchangeStats account={account} report={report} />
-      <ProfitHistory account={account} report={report} view="account" />
-      <Breakdown
-        title="By bookmaker"
-        testID="by-bookmaker"
-        parts={parts}
-        totals={report.decided}
-        purse={purse}
-        limit={5}
-      />
+      <ProfitHistory account={account} report={report} view="account">
+        <Breakdown
+          title="By bookmaker"
+          testID="by-bookmaker"
+          parts={parts}
+          totals={report.decided}
+          purse={purse}
+          limit={5}
+        />
+      </ProfitHistory>
     </>
   );
 }

@@ -1,7 +1,8 @@
 import { BET_TYPE_IDS, BET_TYPES, profitFigure, type ProfitView } from '@mbt/domain';
-import { useMemo } from 'react';
+import { useMemo, type PropsWithChildren } from 'react';
 import { betTypeIcon } from '@/features/shared/options';
 import { Tile } from '@/ui';
+import { BelowTheFold } from '../figures/below-the-fold';
 import { usePurse } from '../figures/purse';
 import { betsUnder } from '../filter/profit-filter';
 import { MonthTable } from '../trend/month-table';
@@ -9,8 +10,13 @@ import { TrendChart } from '../trend/trend-chart';
 import type { AccountProps } from './account-stats';
 import { Breakdown } from './breakdown';
 
-/** Where an account's profit came from, and when: a chart, its types and its months. */
-export function ProfitHistory({ account, report, view }: AccountProps & { view: ProfitView }) {
+/** Where an account's profit came from, and when: a chart, its types, any further breakdown and its months. */
+export function ProfitHistory({
+  account,
+  report,
+  view,
+  children,
+}: PropsWithChildren<AccountProps & { view: ProfitView }>) {
   const { filter, decided, trend } = report;
   const purse = usePurse(view === 'account' ? account.currency : undefined);
   const figure = useMemo(() => profitFigure(view, account.id, betsUnder(filter)), [view, account.id, filter]);
@@ -24,15 +30,18 @@ export function ProfitHistory({ account, report, view }: AccountProps & { view: 
   return (
     <>
       <TrendChart title={title} trend={trend} figure={figure} purse={purse} />
-      <Breakdown
-        title="By bet type"
-        testID="by-type"
-        parts={types}
-        totals={decided}
-        purse={purse}
-        limit={types.length}
-      />
-      <MonthTable months={trend.months} figure={figure} purse={purse} />
+      <BelowTheFold>
+        <Breakdown
+          title="By bet type"
+          testID="by-type"
+          parts={types}
+          totals={decided}
+          purse={purse}
+          limit={types.length}
+        />
+        {children}
+        <MonthTable months={trend.months} figure={figure} purse={purse} />
+      </BelowTheFold>
     </>
   );
 }

@@ -1,9 +1,14 @@
-import { daysOfMonth, monthOf, startOf, type Day, type DayRange, type Month } from '@mbt/domain';
-import { format } from 'date-fns/format';
+import { daysOfMonth, monthOf, type Day, type DayRange, type Month } from '@mbt/domain';
 
-export const periodName = (period: Day | Month, pattern: string): string => format(startOf(period), pattern);
-export const dayName = (day: Day): string => periodName(day, 'd MMM yyyy');
-export const monthName = (month: Month): string => periodName(month, 'MMMM yyyy');
+// Periods are text already, and a chart names sixty at a time, so they are named without making dates of them.
+const MONTHS = 'January February March April May June July August September October November December'.split(' ');
+
+const monthWord = (period: Day | Month) => MONTHS[Number(period.slice(5, 7)) - 1] ?? '';
+
+export const shortMonthName = (period: Day | Month): string => monthWord(period).slice(0, 3);
+export const shortDayName = (day: Day): string => `${Number(day.slice(8))} ${shortMonthName(day)}`;
+export const dayName = (day: Day): string => `${shortDayName(day)} ${day.slice(0, 4)}`;
+export const monthName = (month: Month): string => `${monthWord(month)} ${month.slice(0, 4)}`;
 
 /** "All time", "March 2027" or "3 Mar – 9 Apr 2027". */
 export function rangeName({ from, to }: DayRange): string {
@@ -12,5 +17,5 @@ export function rangeName({ from, to }: DayRange): string {
   if (from === to) return dayName(from);
   const month = daysOfMonth(monthOf(from));
   if (from === month.from && to === month.to) return monthName(monthOf(from));
-  return `${from.slice(0, 4) === to.slice(0, 4) ? periodName(from, 'd MMM') : dayName(from)} – ${dayName(to)}`;
+  return `${from.slice(0, 4) === to.slice(0, 4) ? shortDayName(from) : dayName(from)} – ${dayName(to)}`;
 }

@@ -1,9 +1,10 @@
 import { addAmounts, combinedProfit, type Figure } from '@mbt/domain';
 import { router } from 'expo-router';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { ExpiringFreeBets } from '@/features/free-bets/expiring';
 import { SyncNotice } from '@/features/sync/sync-notice';
 import { BrandScreen, EmptyState, Notice } from '@/ui';
+import { BelowTheFold } from '../figures/below-the-fold';
 import { usePurse } from '../figures/purse';
 import { betsUnder, choose, hasDates, NO_FILTER, useProfitFilter } from '../filter/profit-filter';
 import { RateNote } from '../rates/rate-note';
@@ -28,7 +29,7 @@ function FirstBet() {
   );
 }
 
-function Report({ overview }: { overview: Overview }) {
+const Report = memo(function Report({ overview }: { overview: Overview }) {
   const { filter, decided, thisMonth, trend } = overview;
   const purse = usePurse();
   const total = useMemo((): Figure => ({ sum: 'profit', bets: betsUnder(filter) }), [filter]);
@@ -43,11 +44,13 @@ function Report({ overview }: { overview: Overview }) {
       )}
       <TrendChart running title="Profit over time" trend={trend} figure={total} purse={purse} />
       <Standings overview={overview} />
-      <ExpiringFreeBets />
-      <MonthTable months={trend.months} figure={total} purse={purse} />
+      <BelowTheFold>
+        <ExpiringFreeBets />
+        <MonthTable months={trend.months} figure={total} purse={purse} />
+      </BelowTheFold>
     </>
   );
-}
+});
 
 export function DashboardScreen() {
   const filter = useProfitFilter();

@@ -6,7 +6,7 @@ import { Card } from '@/ui';
 import { BarChart } from '@/ui/charts/bar-chart';
 import { LineChart } from '@/ui/charts/line-chart';
 import type { Purse } from '../figures/purse';
-import { dayName, monthName, periodName } from '../filter/period-names';
+import { dayName, monthName, shortDayName, shortMonthName } from '../filter/period-names';
 import type { Trend } from './read-trend';
 
 const UNITS = [
@@ -34,7 +34,8 @@ type Props = {
 };
 
 function pointsOf({ trend: { days, months }, figure, purse, running }: Omit<Props, 'title'>) {
-  const pattern = days ? 'd MMM' : months.length > 12 ? 'MMM ’yy' : 'MMM';
+  const withYear = (month: string) => `${shortMonthName(month)} ’${month.slice(2, 4)}`;
+  const labelOf = days ? shortDayName : months.length > 12 ? withYear : shortMonthName;
   const points = [];
   let amounts: Amounts = {};
   for (const { period, totals } of days ?? months) {
@@ -42,7 +43,7 @@ function pointsOf({ trend: { days, months }, figure, purse, running }: Omit<Prop
     const { total } = purse.convert(amounts);
     if (total === null) return [];
     const name = days ? dayName(period) : monthName(period);
-    points.push({ value: total, label: periodName(period, pattern), longLabel: running ? `Total to ${name}` : name });
+    points.push({ value: total, label: labelOf(period), longLabel: running ? `Total to ${name}` : name });
   }
   return points;
 }
