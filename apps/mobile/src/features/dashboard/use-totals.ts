@@ -48,7 +48,7 @@ export function useTotals<T>(key: QueryKey, report: Report<T>): T | undefined {
       totals: progress.download ? undefined : await report((query) => readTotals(sql, query), sql),
     };
   };
-  const { data: local } = useQuery({
+  const { data: local } = useQuery<Awaited<ReturnType<typeof readLocal>>>({
     queryKey: ['totals', ...key],
     queryFn: ({ signal }) => inView(signal).then(() => store.read(readLocal)),
     placeholderData: keepPreviousData,

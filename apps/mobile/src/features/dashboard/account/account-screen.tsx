@@ -1,6 +1,6 @@
 import { amountsOf, profitFigure, type Account, type Bet, type BetStatus } from '@mbt/domain';
 import { router } from 'expo-router';
-import { useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { BetList } from '@/features/bets/bet-list';
 import { ownProfit } from '@/features/bets/bet-row';
@@ -51,29 +51,22 @@ function Figures({ account, report }: AccountProps) {
   );
 }
 
-function AccountDetail({ account }: { account: Account }) {
+const AccountDetail = memo(function AccountDetail({ account, report }: AccountProps) {
   const accountId = account.id;
-  const filter = useProfitFilter();
-  const report = useTotals(['account', accountId, filter], (read, sql) =>
-    readAccountReport(read, sql, accountId, filter),
-  );
   const view = useProfitChoices((choices) => (account.kind === 'exchange' ? 'account' : choices.view));
   const [status, setStatus] = useState<BetStatus | 'all'>('all');
   const bottomSpace = useBottomGap();
 
-  // The list follows the figures' own filter, so it is read after them and always agrees with them.
-  const shown = report?.filter ?? filter;
   const listed = useMemo(
-    () => ({ ...betsUnder(shown), accountId, status: status === 'all' ? undefined : status }),
-    [shown, accountId, status],
+    () => ({ ...betsUnder(report.filter), accountId, status: status === 'all' ? undefined : status }),
+    [report.filter, accountId, status],
   );
   const figure = useCallback(
     (bet: Bet) =>
       bet.status === 'settled' ? rowFigure(bet, profitFigure(view, accountId, { status: 'settled' })) : ownProfit(bet),
     [view, accountId],
   );
-  const figures = useMemo(() => report && <Figures account={account} report={report} />, [account, report]);
-  if (!report) return <TotalsWait />;
+  const figures = useMemo(() => <Figures account={account} report={report} />, [account, report]);
 
   const addBet = { label: 'Add Bet', onPress: () => router.push({ pathname: '/bet/new', params: { accountId } }) };
   const actions = account.archived ? [] : [addBet];
@@ -89,6 +82,14 @@ function AccountDetail({ account }: { account: Account }) {
     ? { title: 'No bets match', text: 'Try another status, other dates or another type.', actions: [] }
     : { title: 'No bets here yet', text: `Bets placed at ${account.name} show here.`, actions };
   return <BetList filter={listed} header={header} empty={empty} figure={figure} bottomSpace={bottomSpace} />;
+});
+
+function FilteredAccount({ account }: { account: Account }) {
+  const filter = useProfitFilter();
+  const report = useTotals(['account', account.id, filter], (read, sql) =>
+    readAccountReport(read, sql, account.id, filter),
+  );
+  return report ? <AccountDetail account={account} report={report} /> : <TotalsWait />;
 }
 
 export function AccountScreen({ id }: { id: string }) {
@@ -99,7 +100,7 @@ export function AccountScreen({ id }: { id: string }) {
   );
   return (
     <StackScreen title={account.name} right={edit} scroll={false}>
-      <AccountDetail key={id} account={account} />
+      <FilteredAccount key={id} account={account} />
     </StackScreen>
   );
 }

@@ -1,5 +1,6 @@
 import { amountsOf, countOf, type Figure } from '@mbt/domain';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useExpiringFreeBets } from '@/features/free-bets/expiring';
 import { counted } from '@/features/shared/format';
 import { BrandField, IconButton, Stat, StatRow } from '@/ui';
@@ -50,7 +51,7 @@ function Figures({ overview }: { overview: Overview }) {
   );
 }
 
-export function OverviewHeader({ overview }: { overview: Overview | undefined }) {
+export const OverviewHeader = memo(function OverviewHeader({ overview }: { overview: Overview | undefined }) {
   const shortcuts = (
     <>
       <IconButton variant="tinted" icon="wallet-outline" label="Accounts" onPress={() => router.push('/accounts')} />
@@ -62,4 +63,4 @@ export function OverviewHeader({ overview }: { overview: Overview | undefined })
       {overview && <Figures overview={overview} />}
     </BrandField>
   );
-}
+});
