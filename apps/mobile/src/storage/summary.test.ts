@@ -1,4 +1,5 @@
 import {
+  accountProfit,
   addAmounts,
   amountsOf,
   BET_STATUSES,
@@ -134,13 +135,22 @@ test('after any change the cache equals a recount, and both views add up to the 
       }
 
       const accountId = [undefined, ...IDS][step.pick % (IDS.length + 1)];
-      const monthly = await read({ spans: monthlySpans(range, trendScope(accountId)), accountId, by: ['month'] });
+      const monthly = await read({
+        spans: monthlySpans(range, trendScope(accountId)),
+        accountId,
+        by: ['month'],
+        mergeOthers: true,
+      });
       for (const month of new Set([
         ...monthly.map((cell) => cell.month),
         ...live.map((bet) => dayOf(bet).slice(0, 7)),
       ])) {
         const ofMonth = inView.filter((bet) => dayOf(bet).startsWith(month) && matches(bet, { accountId }));
-        expect(combinedProfit(monthly.filter((cell) => cell.month === month))).toEqual(recount(ofMonth, () => true));
+        const cells = monthly.filter((cell) => cell.month === month);
+        expect(combinedProfit(cells)).toEqual(recount(ofMonth, () => true));
+        expect(accountProfit(cells, accountId)).toEqual(
+          recount(ofMonth, (bet, side) => bet[`${side}AccountId`] === accountId),
+        );
       }
     }
   });

@@ -20,23 +20,34 @@ export interface SummaryQuery<By extends Split> {
   accountId?: string;
   /** Totals are always split by pair of accounts, and by these too. */
   by?: By[];
+  /** Leaves every account but `accountId` unnamed, as the trend cells do, so a month of days is a few rows. */
+  mergeOthers?: boolean;
 }
 
 export type SplitTotals<By extends Split> = Totals & Pick<{ type: CellKey['type']; day: string; month: string }, By>;
 
 export async function readTotals<By extends Split = never>(
   sql: Sql,
-  { spans, type, accountId, by = [] }: SummaryQuery<By>,
+  { spans, type, accountId, by = [], mergeOthers }: SummaryQuery<By>,
 ): Promise<SplitTotals<By>[]> {
   if (!spans.length) return [];
   const filters = `${type ? ' AND type = ?' : ''}${accountId ? ' AND ? IN (backAccountId, layAccountId)' : ''}`;
   const filterParams = [type, accountId].filter((value) => value !== undefined);
   const cells = spans.map(() => `SELECT * FROM summary WHERE scope = ? AND period BETWEEN ? AND ?${filters}`);
-  const pair = ['backAccountId', 'layAccountId', 'backCurrency', 'layCurrency'];
+  const sides = ['backAccountId', 'layAccountId'];
+  const groups = [
+    ...by.map((split) => `${SPLITS[split]} AS ${split}`),
+    ...sides.map((side) => (mergeOthers ? `iif(${side} = ?, ${side}, '') AS ${side}` : side)),
+    'backCurrency',
+    'layCurrency',
+  ];
   return sql.all(
-    `SELECT ${[...pair, ...by.map((split) => `${SPLITS[split]} AS ${split}`)].join(', ')}, ${SUMS}
-     FROM (${cells.join(' UNION ALL ')}) GROUP BY ${[...by, ...pair].join(', ')}`,
-    spans.flatMap(({ scope, first, last }) => [scope, first, last, ...filterParams]),
+    `SELECT ${groups.join(', ')}, ${SUMS}
+     FROM (${cells.join(' UNION ALL ')}) GROUP BY ${groups.map((_, index) => index + 1).join(', ')}`,
+    [
+      ...(mergeOthers ? sides.map(() => accountId ?? '') : []),
+      ...spans.flatMap(({ scope, first, last }) => [scope, first, last, ...filterParams]),
+    ],
   );
 }
 

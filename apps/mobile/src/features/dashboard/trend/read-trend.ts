@@ -23,7 +23,8 @@ function spread<T extends Totals>(periods: string[], totals: T[], periodOf: (cel
 
 export async function readTrend(read: ReadTotals, filter: ProfitFilter, accountId?: string): Promise<Trend> {
   const { range, type, today } = filter;
-  const monthly = await read({ spans: monthlySpans(range, trendScope(accountId)), type, accountId, by: ['month'] });
+  const query = { type, accountId, mergeOthers: true };
+  const monthly = await read({ ...query, spans: monthlySpans(range, trendScope(accountId)), by: ['month'] });
   const settledMonths = monthly.filter((cell) => cell.settled).map((cell) => cell.month);
   const covered = coveredDays(range, settledMonths.sort(), today);
   if (!covered) return { months: [], days: null };
@@ -31,7 +32,7 @@ export async function readTrend(read: ReadTotals, filter: ProfitFilter, accountI
   if (!isShort(covered)) return { months, days: null };
   // A bet settled in a time zone that is ahead can belong to tomorrow, so the days are read to the range's own end.
   const spans = [{ scope: 'day' as const, first: covered.from, last: range.to ?? '9' }];
-  const daily = await read({ spans, type, accountId, by: ['day'] });
+  const daily = await read({ ...query, spans, by: ['day'] });
   const to = daily.reduce((last, { day, settled }) => (settled && day > last ? day : last), covered.to);
   return { months, days: spread(daysIn({ ...covered, to }), daily, (cell) => cell.day) };
 }
