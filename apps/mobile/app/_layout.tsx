@@ -1,9 +1,11 @@
 import { SignInGate } from '@/features/auth/sign-in-gate';
+import { openStoreEarly } from '@/features/shared/store-gate';
 import { reportCrash, startCrashReports } from '@/services/crash-reports';
 import { AppFrame, onScreenCrash } from '@/ui';
 
 export { CrashScreen as ErrorBoundary } from '@/ui';
 
+void openStoreEarly();
 startCrashReports();
 onScreenCrash(reportCrash);
 

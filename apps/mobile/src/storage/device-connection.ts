@@ -1,16 +1,20 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-import type { Connection } from './sql';
+import { statementPool } from './prepared-statements';
+import type { Connection, SqlValue } from './sql';
 
 const fileName = (userId: string) => `bets-${userId}.db`;
 
 /** Each user has a file of their own, so one never sees another's bets. */
 export async function connectToDevice(userId: string): Promise<Connection> {
   const database = await openDatabaseAsync(fileName(userId));
+  const { withStatement, drain } = statementPool((source) => database.prepareAsync(source));
   return {
     script: (statements) => database.execAsync(statements),
-    run: async (statement, params = []) => void (await database.runAsync(statement, params)),
-    all: (query, params = []) => database.getAllAsync(query, params),
-    close: () => database.closeAsync(),
+    run: (source, params = []) =>
+      withStatement(source, async (statement) => void (await statement.executeAsync(params))),
+    all: <Row>(source: string, params: SqlValue[] = []) =>
+      withStatement(source, async (statement) => (await statement.executeAsync<Row>(params)).getAllAsync()),
+    close: () => drain().then(() => database.closeAsync()),
   };
 }
 

@@ -56,3 +56,15 @@ test('a database from a newer release is refused, and not touched', async () => 
   await expect(openNodeStore(file)).rejects.toThrow(NewerDatabase);
   expect(readFileSync(file).equals(before)).toBe(true);
 });
+
+test('reads run together, and a write neither overtakes a read nor is seen half done', async () => {
+  const store = await openNodeStore();
+  const steps = [];
+  const work = (name) => async (sql) => {
+    steps.push(`${name} begins`);
+    await sql.all('SELECT 1');
+    steps.push(`${name} ends`);
+  };
+  await Promise.all([store.read(work('a')), store.read(work('b')), store.write(work('write')), store.read(work('c'))]);
+  expect(steps.join(', ')).toBe('a begins, b begins, a ends, b ends, write begins, write ends, c begins, c ends');
+});

@@ -9,7 +9,10 @@ export interface Surroundings {
   newId(): string;
 }
 
-/** One user's database. All work takes turns, because SQLite's one connection cannot nest transactions. */
+/**
+ * One user's database. Writes take turns, because SQLite's one connection cannot nest transactions. Reads run together
+ * between them, so they never see half of one.
+ */
 export interface LocalStore extends Surroundings {
   read<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
   /** Commits all of the work or none of it, then tells the listeners. */
@@ -64,16 +67,22 @@ export async function openLocalStore(connection: Connection, surroundings: Surro
   }
 
   const listeners = new Set<(origin: WriteOrigin) => void>();
-  let queue: Promise<unknown> = Promise.resolve();
+  let lastTurn: Promise<unknown> = Promise.resolve();
+  let allWork: Promise<unknown> = lastTurn;
   function inTurn<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
-    const result = queue.then(() => work(connection));
-    queue = result.catch(() => {});
+    const result = allWork.then(() => work(connection));
+    allWork = lastTurn = result.catch(() => {});
+    return result;
+  }
+  function betweenTurns<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
+    const result = lastTurn.then(() => work(connection));
+    allWork = Promise.allSettled([allWork, result]).then(() => {});
     return result;
   }
 
   return {
     ...surroundings,
-    read: inTurn,
+    read: betweenTurns,
     async write(work, origin = 'user') {
       const result = await inTurn((sql) => inTransaction(sql, work));
       if (origin !== 'quiet') listeners.forEach((listener) => listener(origin));

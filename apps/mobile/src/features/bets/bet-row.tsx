@@ -1,5 +1,6 @@
 import { BET_TYPES, type Bet } from '@mbt/domain';
 import { memo } from 'react';
+import { shallow } from 'zustand/shallow';
 import { profitValue, signedMoney } from '@/features/shared/format';
 import { betTypeIcon } from '@/features/shared/options';
 import { useLocalStore } from '@/features/shared/stored';
@@ -30,6 +31,10 @@ type Props = {
   onOpen: (listed: ListedBet) => void;
 };
 
+/** A new bet moves every row down a place, and each then arrives as a new object with the same contents. */
+const sameRow = ({ listed: before, ...was }: Props, { listed: after, ...now }: Props) =>
+  shallow(was, now) && (before === after || JSON.stringify(before) === JSON.stringify(after));
+
 export const BetRow = memo(function BetRow({ listed, accountName, first, last, figure, onOpen }: Props) {
   const store = useLocalStore();
   const { bet } = listed;
@@ -56,4 +61,4 @@ export const BetRow = memo(function BetRow({ listed, accountName, first, last, f
       </SwipeActions>
     </GroupItem>
   );
-});
+}, sameRow);

@@ -3,6 +3,7 @@ import { reloadAppAsync } from 'expo';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { Platform } from 'react-native';
 import { useSession } from '@/services/session';
+import { tokens } from '@/services/tokens';
 import { listAccounts } from '@/storage/accounts';
 import { NewerDatabase, type LocalStore } from '@/storage/local-store';
 import { storeOf } from '@/storage/user-store';
@@ -26,6 +27,14 @@ async function open(userId: string): Promise<Opened> {
 // The router rewrites the address while it has no screens, so a browser returns to the one that it first asked for.
 const firstAddress = Platform.OS === 'web' ? window.location.href : null;
 const reload = () => (firstAddress ? window.location.replace(firstAddress) : void reloadAppAsync());
+
+/** Opens the last user's database while the first screen is still being drawn. The gate reports any failure. */
+export async function openStoreEarly(): Promise<void> {
+  try {
+    const userId = tokens.read()?.user.id;
+    if (userId) await storeOf(userId);
+  } catch {}
+}
 
 function explain(error: unknown): string {
   if (error instanceof NewerDatabase) return error.message;
