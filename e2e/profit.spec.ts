@@ -161,7 +161,7 @@ test('an exchange’s detail shows its commission, its liability and its own sid
   await open(page);
   await button(page, /Kestrel/).tap();
   await expect(page.getByTestId('account-profit')).toHaveText('−£8.36');
-  await expect(page.getByTestId('account-stats')).toContainText(/Commission paid£0\.88.*Open liability£51\.14/);
+  await expect(page.getByTestId('account-stats')).toContainText(/Open liability£51\.14.*Commission paid£0\.88/);
   await expect(lines(page, 'by-bookmaker')).toHaveText([/Redline.*\+£42\.78/, /Harbour.*−£51\.14/]);
   await page.getByRole('radio', { name: 'Settled' }).tap();
   await expect(rows(page)).toHaveText([/Luton.*\+£18\.92/, /Derby.*−£51\.14/, /Leeds.*\+£23\.86/]);
@@ -209,6 +209,15 @@ test('a missing rate gives subtotals until the user types it', async ({ page }) 
   await button(page, /April 2026/).tap();
   await expect(page.getByTestId('figure')).toHaveText('−£1.90');
   await expect(rows(page)).toHaveText([/−€25\.00.*lay \+£19\.60/]);
+});
+
+test('an account with no bets offers to add one, in place of a page of zeros', async ({ page }) => {
+  await open(page, { ...LEDGER, accounts: [...LEDGER.accounts, lyon] });
+  await expect(lines(page, 'bookmakers').last()).toContainText(/Lyon.*No settled bets/);
+  await button(page, /Lyon/).tap();
+  await expect(page.getByText('No bets here yet')).toBeVisible();
+  await expect(page.getByTestId('account-stats')).toHaveCount(0);
+  await expect(page.getByRole('button', { name: 'Add Bet', exact: true })).toBeVisible();
 });
 
 test('thirty bookmakers fold into a few rows', async ({ page }) => {

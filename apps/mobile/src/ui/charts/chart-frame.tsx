@@ -8,7 +8,7 @@ import { sidewaysTouch } from '../theme/web-styles';
 import { labelledIndexes, valueAxis, type ChartPoint } from './chart-scale';
 
 const FONT_SIZE = 12;
-const LETTER_WIDTH = 7;
+const LETTER_WIDTH = 7.6;
 const TOP = 8;
 const LABEL_BAND = 26;
 

@@ -4,6 +4,7 @@ import { memo, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { BetList } from '@/features/bets/bet-list';
 import { ownProfit } from '@/features/bets/bet-row';
+import { HeldFreeBets } from '@/features/free-bets/held-free-bets';
 import { MissingRecord } from '@/features/shared/missing-record';
 import { useAccounts } from '@/features/shared/stored';
 import { HistoryNotice, TotalsWait } from '@/features/sync/sync-notice';
@@ -30,6 +31,7 @@ const STATUSES: Option<BetStatus | 'all'>[] = [
 function Figures({ account, report }: AccountProps) {
   const purse = usePurse(account.currency);
   const profit = profitFigure('account', account.id, betsUnder(report.filter));
+  const unused = !report.lastBetDay && report.decided.length + report.pending.length === 0;
   const Report = account.kind === 'exchange' ? ExchangeReport : BookmakerReport;
   return (
     <>
@@ -46,7 +48,7 @@ function Figures({ account, report }: AccountProps) {
           trailing={<FilterChip />}
         />
       </View>
-      <Report account={account} report={report} />
+      {unused ? <HeldFreeBets accountId={account.id} /> : <Report account={account} report={report} />}
     </>
   );
 }

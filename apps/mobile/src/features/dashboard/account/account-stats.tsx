@@ -74,15 +74,15 @@ export function ExchangeStats({ account, report }: AccountProps) {
   return (
     <Stats account={account} report={report}>
       <FigureStat
-        totals={decided}
-        figure={{ sum: 'commission', bets: { ...betsUnder(filter), accountId } }}
-        purse={purse}
-      />
-      <FigureStat
         totals={pending}
         figure={{ sum: 'liability', bets: { ...betsUnder(filter, 'pending'), accountId } }}
         purse={purse}
         note={hasDates(filter) ? 'any date' : undefined}
+      />
+      <FigureStat
+        totals={decided}
+        figure={{ sum: 'commission', bets: { ...betsUnder(filter), accountId } }}
+        purse={purse}
       />
     </Stats>
   );

@@ -15,7 +15,7 @@ export function ViewSwitch() {
     <>
       <Segmented label="Profit view" options={OPTIONS} value={view} onChange={(next) => choose({ view: next })} />
       <Txt variant="caption" tone="secondary" align="center">
-        Account profit matches a statement. Earned adds the lays.
+        Profit is as on the statement. Earned adds the lays.
       </Txt>
     </>
   );
