@@ -125,7 +125,7 @@ test('a new device shows whole totals while it downloads, and none while a chang
   await user.push('account', [back, lay].map(stamped));
   await user.push(
     'bet',
-    Array.from({ length: 1000 }, () => stamped({ ...lost, id: crypto.randomUUID() })),
+    Array.from({ length: 2000 }, () => stamped({ ...lost, id: crypto.randomUUID() })),
   );
   let resume;
   const resumed = new Promise((resolve) => (resume = resolve));
@@ -133,8 +133,8 @@ test('a new device shows whole totals while it downloads, and none while a chang
 
   await signIn(page, user.login);
   const total = page.getByTestId('total-profit');
-  await expect(page.getByTestId('download-progress')).toContainText('500 of 1,002 records');
-  await expect(total).toContainText('−£1,140.00');
+  await expect(page.getByTestId('download-progress')).toContainText('1,000 of 2,002 records');
+  await expect(total).toContainText('−£2,280.00');
   await expect(page.getByTestId('bookmakers')).toContainText('Redline');
   await expectAccessible(page);
 
@@ -144,6 +144,6 @@ test('a new device shows whole totals while it downloads, and none while a chang
 
   resume();
   await expect(page.getByTestId('download-progress')).toHaveCount(0);
-  await expect(total).toContainText('−£1,140.00');
+  await expect(total).toContainText('−£2,280.00');
   await expect(page.getByTestId('pending-count')).toContainText('1 bet');
 });

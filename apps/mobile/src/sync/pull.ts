@@ -6,8 +6,8 @@ import { BEGINNING, movePosition, readPosition, type Download } from './position
 import { takeIn } from './take-in';
 
 /** One page is one transaction, and the screens' own reads and writes get their turn between two. */
-const PAGE_SIZE = 500;
-const PAGES_PER_REDRAW = 10;
+const PAGE_SIZE = 1000;
+const PAGES_PER_REDRAW = 5;
 
 function fetchPage(api: Api, query: Record<string, string | null | undefined>): Promise<PullReply> {
   const given = Object.entries(query).flatMap(([name, value]) =>
@@ -32,17 +32,17 @@ async function pullAccountsAhead(store: LocalStore, api: Api, first: PullReply):
 const hasChangesToPush = async (sql: Sql) =>
   (await sql.all('SELECT 1 FROM outbox WHERE rejection IS NULL LIMIT 1')).length > 0;
 
-/** Stops early, with false, when there is more to do: a bet logged during a long download should not wait for its end. */
-export async function pullNewer(store: LocalStore, api: Api): Promise<boolean> {
-  const start = await store.read(readPosition);
-  let page = await fetchPage(api, { since: start.since, checkpoint: start.checkpoint, count: 'true' });
-  if (!page.changes.length && start.since && !start.download) return true;
-  if (page.hasMore && !start.since) {
-    await pullAccountsAhead(store, api, page);
-    return false;
+/** Every page rewrites much the same parts of the indexes, so copying SQLite's log back after each is wasted work. */
+async function withLongLog<T>(store: LocalStore, work: () => Promise<T>): Promise<T> {
+  await store.read((sql) => sql.script('PRAGMA wal_autocheckpoint = 16000'));
+  try {
+    return await work();
+  } finally {
+    await store.read((sql) => sql.script('PRAGMA wal_autocheckpoint = 1000; PRAGMA wal_checkpoint(TRUNCATE)'));
   }
+}
 
-  let done = start.download?.done ?? 0;
+async function storePages(store: LocalStore, api: Api, page: PullReply, done: number): Promise<boolean> {
   const total = done + (page.total ?? 0);
   for (let pageCount = 0; ; pageCount++) {
     const { changes, nextSince: since, checkpoint, hasMore } = page;
@@ -62,4 +62,18 @@ export async function pullNewer(store: LocalStore, api: Api): Promise<boolean> {
     if (await store.read(hasChangesToPush)) return false;
     page = await next;
   }
+}
+
+/** Stops early, with false, when there is more to do: a bet logged during a long download should not wait for its end. */
+export async function pullNewer(store: LocalStore, api: Api): Promise<boolean> {
+  const start = await store.read(readPosition);
+  const page = await fetchPage(api, { since: start.since, checkpoint: start.checkpoint, count: 'true' });
+  if (!page.changes.length && start.since && !start.download) return true;
+  if (page.hasMore && !start.since) {
+    await pullAccountsAhead(store, api, page);
+    return false;
+  }
+
+  const storeAll = () => storePages(store, api, page, start.download?.done ?? 0);
+  return page.hasMore ? withLongLog(store, storeAll) : storeAll();
 }

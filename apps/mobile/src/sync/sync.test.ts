@@ -9,6 +9,7 @@ import { deleteAccount, saveAccount } from '@/storage/accounts';
 import { readBetPage } from '@/storage/bet-pages';
 import { deleteBet, saveBet } from '@/storage/bets';
 import { saveFreeBet } from '@/storage/free-bets';
+import { putChange } from '@/storage/outbox';
 import { SQLITE_FILE } from '../../../../server/src/db/open';
 import { startTestServer } from '../../../../server/src/testing';
 import { readPosition } from './position';
@@ -193,8 +194,11 @@ test('a rejected change says why, blocks nothing, and can be undone or corrected
 });
 
 test('a first download brings the accounts first, reports its progress, and carries on after a break', async () => {
-  const { phone, open, bookmaker, exchange } = await twoDevices();
-  for (let count = 0; count < 1100; count++) await saveBet(phone.store, aBet(bookmaker, exchange));
+  const { phone, open, bookmaker, bet } = await twoDevices();
+  await phone.store.write(async (sql) => {
+    for (let count = 0; count < 1100; count++)
+      await putChange(sql, phone.store, 'bet', { ...bet, id: crypto.randomUUID() });
+  });
   await saveAccount(phone.store, { ...bookmaker, name: 'Renamed last' }, bookmaker);
   await phone.sync();
 
@@ -202,7 +206,7 @@ test('a first download brings the accounts first, reports its progress, and carr
   const network = laptop.network;
   laptop.network = (path, init) => (path.includes('since=2') ? loseReply() : network(path, init));
   await expect(laptop.sync()).rejects.toThrow();
-  expect((await laptop.store.read(readPosition)).download).toEqual({ done: 500, total: 1103 });
+  expect((await laptop.store.read(readPosition)).download).toEqual({ done: 1000, total: 1103 });
   expect((await laptop.records())[bookmaker.id].name).toBe('Renamed last');
 
   laptop.network = network;

@@ -9,6 +9,14 @@ import { BetList } from './bet-list';
 
 const addBet = { label: 'Add a bet', onPress: () => router.push('/bet/new') };
 
+// The header spaces its children, so the empty view makes a gap under the chips only when there is a notice.
+const notices = (
+  <>
+    <View />
+    <SyncNotice />
+  </>
+);
+
 export function TrackerScreen() {
   const [filter, setFilter] = useState<BetFilter>({});
   const empty = Object.values(filter).some(Boolean)
@@ -27,7 +35,7 @@ export function TrackerScreen() {
       <BetList
         key={JSON.stringify(filter)}
         filter={filter}
-        header={<SyncNotice />}
+        header={notices}
         empty={empty}
         bottomSpace={useDockSpace()}
       />
