@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
 import { useLocalStore } from '@/features/shared/stored';
 import { api } from '@/services/api';
-import { UnreachableError } from '@/services/api-errors';
+import { RefusedError, SignedOutError, UnreachableError } from '@/services/api-errors';
 import { isOnline, onReconnectOrForeground } from '@/services/connection';
+import { reportCrash } from '@/services/crash-reports';
 import { useSession } from '@/services/session';
 import type { LocalStore } from '@/storage/local-store';
 import { startScheduler } from '@/sync/scheduler';
@@ -14,16 +15,18 @@ const FIRST_ANSWER_MS = 3000;
 // Signing out and in again starts a new scheduler, which must wait for the old one's run to end.
 const lastRuns = new WeakMap<LocalStore, Promise<void>>();
 
+function noteFailure(error: unknown): void {
+  useSyncHealth.setState({ failing: true, overdue: true });
+  if (![UnreachableError, RefusedError, SignedOutError].some((kind) => error instanceof kind)) reportCrash(error);
+}
+
 function sync(store: LocalStore, userId: string): Promise<void> {
   const run = Promise.resolve(lastRuns.get(store)).then(() => {
     if (!isOnline()) throw new UnreachableError();
     useSyncHealth.setState({ failing: false });
     return syncOnce(store, api.forUser(userId));
   });
-  lastRuns.set(
-    store,
-    run.catch(() => useSyncHealth.setState({ failing: true, overdue: true })),
-  );
+  lastRuns.set(store, run.catch(noteFailure));
   return run;
 }
 
