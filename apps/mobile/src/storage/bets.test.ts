@@ -1,3 +1,4 @@
+import { decideLeg, NO_FIGURES } from '@mbt/domain';
 import { aBet, anAccount, playedTo } from '@mbt/domain/testing';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { deleteAccount, listAccounts, saveAccount } from './accounts';
@@ -28,6 +29,15 @@ describe('bets', () => {
     await saveBet(store, playedTo(opened, 'layWon'), opened);
     const saved = await saveBet(store, { ...opened, notes: 'late note' }, opened);
     expect(saved).toMatchObject({ notes: 'late note', status: 'settled', actualProfit: '-1.14' });
+  });
+
+  test('an edit to the legs never meets the total odds of a version in which one was void', async () => {
+    const leg = { backOdds: '2', layOdds: '2', layStake: null, result: 'pending' };
+    const treble = { ...NO_FIGURES, type: 'sequential', method: 'level', backStake: '10', totalOdds: '10' };
+    const opened = await saveBet(store, aBet(book, exchange, { ...treble, legs: [leg, leg, leg] }));
+    await saveBet(store, decideLeg(opened, 'void'), opened);
+    const saved = await saveBet(store, { ...opened, legs: [leg, leg, { ...leg, layOdds: '2.2' }] }, opened);
+    expect([saved.legs[0].result, saved.totalOdds]).toEqual(['pending', '10']);
   });
 
   test('a change is later than the version before it, even when the clock goes back', async () => {

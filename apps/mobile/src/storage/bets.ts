@@ -27,10 +27,17 @@ async function freeBetLinkProblem(sql: Sql, bet: BetEntry): Promise<string | nul
   return others.length ? 'Another bet has used that free bet' : null;
 }
 
+/** A void leg is divided out of the total odds, so the total must come from the same version as the legs. */
+async function rebaseBet(sql: Sql, edited: BetEntry, opened: Bet | null): Promise<BetEntry> {
+  const entry = await rebaseEdit(sql, 'bet', edited, opened);
+  const legsEdited = JSON.stringify(edited.legs) !== JSON.stringify(opened?.legs);
+  return legsEdited ? { ...entry, totalOdds: edited.totalOdds } : entry;
+}
+
 /** Adds, edits, settles or reopens a bet. `opened` is the version that the change began from. */
 export function saveBet(store: LocalStore, edited: BetEntry, opened: Bet | null = null): Promise<Bet> {
   return store.write(async (sql) => {
-    const entry = await rebaseEdit(sql, 'bet', edited, opened);
+    const entry = await rebaseBet(sql, edited, opened);
     const accounts = await listAccounts(sql);
     const accountById = (id: string) => accounts.find((account) => account.id === id);
     const linksAnew = entry.freeBetId !== opened?.freeBetId || entry.backAccountId !== opened.backAccountId;
