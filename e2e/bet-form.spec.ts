@@ -129,3 +129,30 @@ test('without premium, an early payout bet is logged with its stake typed by han
   await button(page, 'Save').tap();
   await expect(betRow(page, 'Two up')).toContainText('expected −£1.14');
 });
+
+test('a settled bet moved to a type without its outcome is reopened, and says so first', async ({ page }) => {
+  await logBet(page, {
+    event: 'Leeds v Hull',
+    type: 'Early payout',
+    ...FIRST_ACCOUNTS,
+    fields: { ...QUALIFIER, 'Lay stake': '24.35' },
+  });
+  await settleBet(page, 'Leeds v Hull', 'Paid early');
+  await betRow(page, 'Leeds v Hull').tap();
+  await button(page, 'Edit').tap();
+  await choose(page, 'Type', 'Qualifying');
+  await expect(page.getByText('Saving reopens the bet')).toBeVisible();
+  await button(page, 'Save').tap();
+  await expect(betRow(page, 'Leeds v Hull')).toContainText('Pendingexpected −£1.14');
+});
+
+test('a bet moved to another exchange takes its commission, and keeps the stake that was placed', async ({ page }) => {
+  await logBet(page, { event: 'Leeds v Hull', ...FIRST_ACCOUNTS });
+  await settleBet(page, 'Leeds v Hull', 'Lay won');
+  await betRow(page, 'Leeds v Hull').tap();
+  await button(page, 'Edit').tap();
+  await createAccountIn(page, 'Lay at', { name: 'Osprey', commission: '5' });
+  await expect(field(page, 'Commission')).toHaveValue('5');
+  await expect(field(page, 'Lay stake')).toHaveValue('24.35');
+  await expect(page.getByTestId('form-profit')).toHaveText('−£1.87');
+});

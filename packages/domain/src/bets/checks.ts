@@ -54,13 +54,18 @@ function numbersProblem(bet: BetEntry): string | null {
   return stray ? `This bet has no use for ${stray}` : returnProblem(bet);
 }
 
-function settlementProblem(bet: BetEntry): string | null {
-  const overrides = [bet.backOverride, bet.layOverride].filter((amount) => amount !== null);
+/** Why a bet's type and legs cannot have ended in its outcome. */
+export function outcomeProblem(bet: Terms & Pick<BetEntry, 'outcome'>): string | null {
   const byLegs = bet.legs.length ? outcomeOfLegs(legResults(bet)) : null;
   const needsLegs = bet.legs.length > 0 && (bet.outcome === 'backWon' || bet.outcome === 'layWon');
   if ((byLegs || needsLegs) && bet.outcome !== byLegs) return 'The outcome does not match the results of the legs';
+  const possible = bet.outcome === null || endingsOf(bet).some(({ id }) => id === bet.outcome);
+  return possible ? null : `This bet cannot end as ${bet.outcome}`;
+}
+
+function settlementProblem(bet: BetEntry): string | null {
+  const overrides = [bet.backOverride, bet.layOverride].filter((amount) => amount !== null);
   if (bet.outcome === null) return overrides.length || bet.settledDay ? 'A pending bet has no settlement' : null;
-  if (!endingsOf(bet).some(({ id }) => id === bet.outcome)) return `This bet cannot end as ${bet.outcome}`;
   if (bet.settledDay === null) return 'A settled bet needs the day on which it was settled';
   if (bet.outcome === 'void' && overrides.length) return 'A void bet has no amounts to override';
   if (bet.layOverride !== null && bet.layAccountId === null) return 'This bet has no lay side to override';
@@ -83,7 +88,12 @@ function detailsProblem(bet: BetEntry): string | null {
 /** Why a bet cannot be stored. The device and the server both ask this. */
 export function betProblem(bet: BetEntry): string | null {
   return (
-    detailsProblem(bet) ?? placingProblem(bet) ?? legsProblem(bet) ?? numbersProblem(bet) ?? settlementProblem(bet)
+    detailsProblem(bet) ??
+    placingProblem(bet) ??
+    legsProblem(bet) ??
+    numbersProblem(bet) ??
+    outcomeProblem(bet) ??
+    settlementProblem(bet)
   );
 }
 

@@ -49,7 +49,7 @@ export function BetForm({ initial, opened, afterSave }: Props) {
       <BackCard form={form} />
       <LayCard form={form} />
       {BET_TYPES[values.draft.type].hasLegs && (
-        <LegsEditor editor={form.editor} withStakes ended={Boolean(opened?.outcome)} />
+        <LegsEditor editor={form.editor} withStakes ended={Boolean(opened?.outcome && opened.legs.length)} />
       )}
       {opened && <SettledCard form={form} opened={opened} />}
       <Disclosure title="Notes" defaultOpen={initial.notes !== ''}>

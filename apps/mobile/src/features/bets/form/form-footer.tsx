@@ -22,12 +22,15 @@ type Props = { form: BetForm; opened: Bet | null; failure: string | null; onSave
 export function FormFooter({ form, opened, failure, onSave }: Props) {
   const { currencies } = form.editor;
   const profit = form.priced?.actualProfit ?? form.expectedProfit;
-  const before = opened?.actualProfit;
-  const was = before && profit && before !== profit && `, was ${signedMoney(before, opened.backCurrency)}`;
+  const before = form.reopens ? null : opened?.actualProfit;
+  const was = opened && before && profit && before !== profit && `, was ${signedMoney(before, opened.backCurrency)}`;
   const need = form.changed || form.editor.plan ? nextNeed(form) : null;
   return (
     <>
       {failure && <Notice kind="error" title="Not saved" text={failure} />}
+      {form.reopens && (
+        <Notice kind="warning" text="Its outcome doesn’t fit this type. Saving reopens the bet, to be settled again." />
+      )}
       <View style={styles.line}>
         <View style={styles.profit}>
           <Txt variant="caption" tone="secondary">

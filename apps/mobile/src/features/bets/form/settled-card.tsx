@@ -6,7 +6,7 @@ import type { BetForm } from './use-bet-form';
 /** For a settled bet: the day it was settled, and what the edit does to each account. */
 export function SettledCard({ form, opened }: { form: BetForm; opened: Bet }) {
   const { priced, values } = form;
-  if (values.settledDay === null) return null;
+  if (values.settledDay === null || form.reopens) return null;
   const sideRow = (side: 'back' | 'lay') => {
     const [account, amount, before] = [form[side], priced?.[`${side}Amount`], opened[`${side}Amount`]];
     if (!account || !amount) return null;

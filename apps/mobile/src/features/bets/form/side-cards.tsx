@@ -36,16 +36,20 @@ function SideFields({ form, side }: { form: BetForm; side: Side }) {
   );
 }
 
-/** Choosing an account in another currency drops the rate, which was for the old pair. */
-function useChooseAccount({ values, change }: BetForm, key: 'backAccountId' | 'layAccountId') {
+/** Choosing another account drops what came from the old one: the pair's rate, and a saved bet's usual commission. */
+function useChooseAccount(form: BetForm, key: 'backAccountId' | 'layAccountId') {
+  const { values, change, editing, exchange, exchangeCommission } = form;
   const { accountById } = useAccounts();
   return (id: string) => {
     if (id === values[key]) return;
     const samePair = accountById(id)?.currency === accountById(values[key])?.currency;
+    const usualCommission =
+      editing && values[key] === exchange?.id && values.draft.texts.commission === exchangeCommission;
+    const draft = usualCommission ? withText(values.draft, 'commission', undefined) : values.draft;
     change({
       [key]: id,
       ...(key === 'backAccountId' && { freeBetId: null }),
-      ...(!samePair && { draft: withText(values.draft, 'rate', undefined) }),
+      draft: samePair ? draft : withText(draft, 'rate', undefined),
     });
   };
 }

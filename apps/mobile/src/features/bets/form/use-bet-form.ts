@@ -5,6 +5,7 @@ import {
   dueStakeSlots,
   findRate,
   numberText,
+  outcomeProblem,
   outlookOf,
   placeStakes,
   priceBet,
@@ -55,6 +56,7 @@ function entryOf(
   back: Account,
   lay: Account | undefined,
   opened: Bet | null,
+  reopens: boolean,
 ): BetEntry | null {
   if (!editor.terms || Object.keys(editor.problems).length) return null;
   const { outcome, backOverride, layOverride } = opened ?? UNSETTLED;
@@ -66,6 +68,7 @@ function entryOf(
       : placeStakes(editor.terms)),
     ...{ id, eventDate, eventDay, settledDay, outcome, backOverride },
     layOverride: lay ? layOverride : null,
+    ...(reopens && UNSETTLED),
     backAccountId: back.id,
     backCurrency: back.currency,
     layAccountId: lay?.id ?? null,
@@ -100,7 +103,10 @@ export function useBetForm(initial: BetFormValues, opened: Bet | null) {
     change: (update) => setValues((current) => ({ ...current, draft: update(current.draft) })),
   });
 
-  const entry = back && (lay || !placing.laid) ? entryOf(values, editor, back, lay, opened) : null;
+  const outcome = opened?.outcome ?? null;
+  const reopens = outcome !== null && editor.terms !== null && outcomeProblem({ ...editor.terms, outcome }) !== null;
+  const settled = outcome !== null && !reopens;
+  const entry = back && (lay || !placing.laid) ? entryOf(values, editor, back, lay, opened, reopens) : null;
   const problem = entry && betProblem(entry);
   const ready = problem ? null : entry;
   return {
@@ -116,8 +122,11 @@ export function useBetForm(initial: BetFormValues, opened: Bet | null) {
     /** Null until the bet can be saved. */
     entry: ready,
     problem,
-    priced: ready && opened?.outcome ? priceBet(ready) : null,
-    expectedProfit: editor.terms && !opened?.outcome ? outlookOf(editor.terms).expectedProfit : null,
+    editing: opened !== null,
+    /** The bet was settled in a way that its new type does not have, so saving returns it to pending. */
+    reopens,
+    priced: ready && settled ? priceBet(ready) : null,
+    expectedProfit: editor.terms && !settled ? outlookOf(editor.terms).expectedProfit : null,
   };
 }
 
