@@ -114,3 +114,12 @@ test.describe('where the decimal mark is a comma', () => {
     await expect(field(page, 'Lay stake')).toHaveValue('1250,00');
   });
 });
+
+test('a reload keeps the address, so a second one stays on the screen', async ({ page }) => {
+  await openCalculator(page, 'Standard Lay');
+  for (let reloads = 0; reloads < 2; reloads++) {
+    await page.reload();
+    await expect(field(page, 'Back stake')).toBeVisible();
+    await expect(page).toHaveURL(/\/calculator\/qualifying$/);
+  }
+});

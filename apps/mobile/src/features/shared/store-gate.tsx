@@ -1,5 +1,6 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { reloadAppAsync } from 'expo';
+import { router } from 'expo-router';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { Platform } from 'react-native';
 import { useSession } from '@/services/session';
@@ -59,6 +60,10 @@ function UserStore({ userId, children }: PropsWithChildren<{ userId: string }>) 
       }),
     [opened],
   );
+  // Any change of route makes the router write the address again, now that it has its screens.
+  useEffect(() => {
+    if (opened && Platform.OS === 'web') router.setParams({});
+  }, [opened]);
 
   if (failure) {
     return (
