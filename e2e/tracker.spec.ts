@@ -126,3 +126,32 @@ test('a second tab says that the bets are open elsewhere, and opens them once th
   await button(second, 'Reload').tap();
   await expect(betRow(second, EVENT)).toBeVisible();
 });
+
+test('a double tap records one leg and chooses nothing for the next, and a void leg leaves readable odds', async ({
+  page,
+}) => {
+  const legs = { 'Leg 1 back odds': '1.83', 'Leg 1 lay odds': '1.9', 'Leg 2 back odds': '4', 'Leg 2 lay odds': '4.2' };
+  await logBet(page, {
+    event: 'Double',
+    type: 'Sequential',
+    ...FIRST_ACCOUNTS,
+    fields: { 'Back stake': '10', 'Total odds': '8.5', ...legs, 'Leg 1 lay stake': '10' },
+  });
+  await page.clock.install();
+  await betRow(page, 'Double').tap();
+  await page.getByRole('radio', { name: /^Leg 1 void/ }).tap();
+  // With the clock stopped, the second tap follows the first closely on any machine.
+  await button(page, 'Record leg 1 void').tap({ trial: true });
+  await page.clock.pauseAt(Date.now() + 10_000);
+  await button(page, 'Record leg 1 void').dispatchEvent('click');
+  await expect(async () => {
+    await page.clock.runFor(20);
+    expect(await page.getByText('Leg 2 of 2').count()).toBe(1);
+  }).toPass();
+  const { x, y } = (await page.getByRole('radio', { name: /^Leg 2 lost/ }).boundingBox())!;
+  await page.touchscreen.tap(x + 60, y + 20);
+  await page.clock.resume();
+  await expect(page.getByText('£10.00 at 4.6448')).toBeVisible();
+  await expect(page.getByText('Decimal 4.6448')).toBeVisible();
+  await expect(button(page, 'Choose the outcome')).toBeDisabled();
+});

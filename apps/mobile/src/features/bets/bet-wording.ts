@@ -1,11 +1,14 @@
-import { BET_TYPES, dec, numberText, type Bet, type BetStatus } from '@mbt/domain';
+import { BET_TYPES, dec, numberText, type Bet, type BetStatus, type Dec } from '@mbt/domain';
 import { decimalMark, money } from '@/features/shared/format';
 
 export const STATUS_NAMES: Record<BetStatus, string> = { pending: 'Pending', settled: 'Settled', void: 'Void' };
 
+export const decimalOddsText = (odds: Dec | string) => numberText('odds', dec(odds).toDecimalPlaces(4), decimalMark);
+
+/** A price such as 10/11 is shown as typed. No bookmaker quotes 667/183, which a void leg can leave. */
 const oddsText = (odds: string) => {
   const text = numberText('odds', odds, decimalMark);
-  return text.length > 9 ? numberText('odds', dec(odds).toDecimalPlaces(4), decimalMark) : text;
+  return text.length > 9 || /\/\d{3}/.test(text) ? decimalOddsText(odds) : text;
 };
 
 /** "£24.35 at 3.1" */

@@ -38,7 +38,7 @@ function Calculator({ type, params }: { type: BetType; params: RouteParams }) {
                 key={slot.path}
                 editor={editor}
                 slot={slot}
-                hint={!laid && slot.kind === 'commission' ? '0 at a bookmaker' : undefined}
+                {...(!laid && slot.kind === 'commission' && { hint: '0 at a bookmaker' })}
               />
             ))}
         </FieldRow>

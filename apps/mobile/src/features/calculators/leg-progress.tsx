@@ -1,6 +1,7 @@
 import { currentLeg, decideLeg, undoLastLeg, withLegsOf, type Terms } from '@mbt/domain';
 import type { DraftEditor } from '@/features/bets/draft/draft-editor';
 import { decimalMark, money } from '@/features/shared/format';
+import { TapShield } from '@/features/shared/tap-shield';
 import { Chip, ChipRow, Group, Row } from '@/ui';
 
 /** An accumulator's other lays, and the way on to its next leg. */
@@ -40,6 +41,7 @@ export function LegProgress({ editor }: { editor: DraftEditor }) {
             />
           ))}
       </Group>
+      <TapShield after={number} />
     </>
   );
 }

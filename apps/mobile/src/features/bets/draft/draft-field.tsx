@@ -1,12 +1,13 @@
-import { accumulatorOdds, numberText, roundMoney, withText, type Slot } from '@mbt/domain';
-import { decimalMark, money, stakeText } from '@/features/shared/format';
+import { accumulatorOdds, roundMoney, withText, type Slot } from '@mbt/domain';
+import { money, stakeText } from '@/features/shared/format';
 import { NumberField, type NumberFieldProps } from '@/features/shared/number-field';
+import { decimalOddsText } from '../bet-wording';
 import type { DraftEditor } from './draft-editor';
 
 function placeholderOf({ terms }: DraftEditor, { kind }: Slot): string | undefined {
   if (kind === 'placeTerms') return 'such as 1/5';
   if (kind !== 'totalOdds') return undefined;
-  return terms ? numberText(kind, accumulatorOdds(terms).toDecimalPlaces(4), decimalMark) : 'if boosted';
+  return terms ? decimalOddsText(accumulatorOdds(terms)) : 'if boosted';
 }
 
 type Props = Partial<NumberFieldProps> & { editor: DraftEditor; slot: Slot };
@@ -21,6 +22,8 @@ export function DraftField({ editor, slot, ...field }: Props) {
   const stake = editor.plan?.stakes.find((candidate) => candidate.path === path);
   const suggesting = slot.suggested && editor.suggests && stake?.due !== 'placed';
   const departs = suggesting && typed !== undefined && !stake?.amount.eq(roundMoney(stake.suggested));
+  // A void leg can leave a total that only a fraction holds exactly.
+  const fractionalTotal = slot.kind === 'totalOdds' && typed?.includes('/') && editor.terms?.totalOdds;
   const backToSuggestion = {
     label: stake ? `Use ${money(stake.suggested, currency)}` : 'Use suggestion',
     accessibilityLabel: `Use the suggested ${slot.label.toLowerCase()}`,
@@ -33,6 +36,7 @@ export function DraftField({ editor, slot, ...field }: Props) {
       accessibilityLabel={slot.label}
       placeholder={placeholderOf(editor, slot)}
       currency={currency}
+      hint={fractionalTotal ? `Decimal ${decimalOddsText(fractionalTotal)}` : undefined}
       value={typed ?? (stake ? stakeText(stake.suggested) : '')}
       suggested={suggesting && typed === undefined}
       problem={editor.problems[path]}

@@ -1,10 +1,11 @@
 import { BET_TYPES, reopen, type Bet, type BetEntry } from '@mbt/domain';
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { askIfFreeBetReturned } from '@/features/free-bets/ask-if-returned';
 import { signedMoney } from '@/features/shared/format';
 import { useLocalStore, useStored } from '@/features/shared/stored';
+import { TapShield } from '@/features/shared/tap-shield';
 import { useSaving } from '@/features/shared/use-saving';
 import { readBet, type ListedBet } from '@/storage/bet-pages';
 import { saveBet } from '@/storage/bets';
@@ -27,13 +28,16 @@ function SettleForm({ bet, onClose }: { bet: Bet; onClose: () => void }) {
   const store = useLocalStore();
   const settling = useSettling(bet);
   const { save, failure } = useSaving();
+  // Once saved, this form shows an old version until the new one is read.
+  const replaced = useRef(false);
 
   const write = (entry: BetEntry | null) =>
     save(async () => {
-      if (!entry) return;
+      if (!entry || replaced.current) return;
       const voided = entry.outcome === 'void' || (entry.backOverride === '0.00' && bet.backOverride !== '0.00');
       const returned = voided && entry.freeBetId !== null && (await askIfFreeBetReturned());
       const saved = await saveBet(store, returned ? { ...entry, freeBetId: null } : entry, bet);
+      replaced.current = true;
       // An accumulator that is still running stays open on its next lay.
       if (saved.status === 'pending' && saved.legs.length) return haptics.saved();
       toast.saved(
@@ -100,6 +104,7 @@ export function SettleSheet({ opened, onClose }: { opened: ListedBet; onClose: (
         </Txt>
       )}
       <SettleForm key={bet.updatedAt} bet={bet} onClose={onClose} />
+      <TapShield after={bet.updatedAt} />
     </Sheet>
   );
 }
