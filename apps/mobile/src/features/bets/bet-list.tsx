@@ -3,7 +3,6 @@ import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo, useState, type ComponentProps, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useAccounts, useLocalStore } from '@/features/shared/stored';
-import { useInView } from '@/features/shared/use-in-view';
 import { readBetPage, type BetFilter, type Cursor, type ListedBet } from '@/storage/bet-pages';
 import { dateLabel, EmptyState, SectionTitle, spacing } from '@/ui';
 import { BetRow, ownProfit, type BetFigure } from './bet-row';
@@ -21,11 +20,9 @@ type Props = {
 
 function useBetPages(filter: BetFilter) {
   const store = useLocalStore();
-  const inView = useInView();
   return useInfiniteQuery({
     queryKey: ['betPages', filter],
-    queryFn: ({ pageParam, signal }) =>
-      inView(signal).then(() => store.read((sql) => readBetPage(sql, filter, pageParam))),
+    queryFn: ({ pageParam }) => store.read((sql) => readBetPage(sql, filter, pageParam)),
     initialPageParam: null as Cursor | null,
     getNextPageParam: (page) => page.next,
     placeholderData: keepPreviousData,

@@ -1,6 +1,5 @@
 import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
 import { useLocalStore } from '@/features/shared/stored';
-import { useInView } from '@/features/shared/use-in-view';
 import { useSyncHealth } from '@/features/sync/sync-health';
 import { api } from '@/services/api';
 import type { LocalStore } from '@/storage/local-store';
@@ -8,6 +7,7 @@ import type { Sql } from '@/storage/sql';
 import { readTotals, type ReadTotals } from '@/storage/summary';
 import { readProgress } from '@/sync/position';
 import { serverTotals } from '@/sync/server-totals';
+import { useInView } from './use-in-view';
 
 type Report<T> = (read: ReadTotals, sql: Sql) => Promise<T>;
 

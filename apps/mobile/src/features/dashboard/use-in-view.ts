@@ -1,7 +1,7 @@
 import { NavigationContext } from 'expo-router/react-navigation';
 import { use } from 'react';
 
-const HIDDEN_DELAY_MS = 500;
+const HIDDEN_DELAY_MS = 250;
 
 /**
  * For a heavy read to wait on. It resolves at once for the screen in view. A hidden screen lets that one go first, and
