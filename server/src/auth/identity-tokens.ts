@@ -15,7 +15,7 @@ function publishedKeys(name: string, address: string): JWTVerifyGetKey {
   return (header, token) =>
     keys(header, token).catch((error: unknown) => {
       if (error instanceof errors.JWKSNoMatchingKey || error instanceof errors.JWKSMultipleMatchingKeys) throw error;
-      throw new ApiError('unavailable', `${name} can't be reached to check the sign-in. Try again.`);
+      throw new ApiError('unavailable', `${name} cannot be reached to check the sign-in. Try again.`);
     });
 }
 

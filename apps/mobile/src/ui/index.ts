@@ -21,6 +21,7 @@ export { FieldRow } from './forms/field-row';
 export type { Keypad } from './forms/keypads';
 export { SelectField } from './forms/select-field';
 export { TextField, type TextFieldProps } from './forms/text-field';
+export { useKeyboardHeight } from './forms/use-keyboard-height';
 export { CheckRow, RadioRow, SwitchRow } from './lists/choice-rows';
 export { Group, GroupItem } from './lists/group';
 export { Row, type RowProps } from './lists/row';

@@ -26,7 +26,7 @@ export function AccountFields({ form, isNew, hasBets, kindFixed = hasBets }: Pro
           autoCorrect={false}
           autoFocus={isNew}
         />
-        <FieldRow>
+        <FieldRow minWidth={130}>
           <SelectField
             label="Currency"
             options={currencyOptions(values.currency)}

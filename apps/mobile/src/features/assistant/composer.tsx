@@ -1,30 +1,17 @@
 import { ASSISTANT_LIMITS, textProblem } from '@mbt/domain';
-import { useEffect, useState } from 'react';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { counted } from '@/features/shared/format';
-import { IconButton, layout, Notice, spacing, TextField, Txt, useDockSpace } from '@/ui';
+import { IconButton, layout, Notice, spacing, TextField, Txt, useDockSpace, useKeyboardHeight } from '@/ui';
 import type { Chat } from './use-chat';
 import { useQuestionsLeft } from './use-questions-left';
-
-function useKeyboardShown(): boolean {
-  const [shown, setShown] = useState(false);
-  useEffect(() => {
-    const moment = Platform.OS === 'ios' ? 'Will' : 'Did';
-    const subscriptions = [
-      Keyboard.addListener(`keyboard${moment}Show`, () => setShown(true)),
-      Keyboard.addListener(`keyboard${moment}Hide`, () => setShown(false)),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
-  return shown;
-}
 
 export function Composer({ chat, online }: { chat: Chat; online: boolean }) {
   const [typed, setTyped] = useState('');
   const left = useQuestionsLeft();
   const dockSpace = useDockSpace();
   // The keyboard covers the dock, so the room kept for it is given back.
-  const paddingBottom = useKeyboardShown() ? spacing.sm : dockSpace - spacing.sm;
+  const paddingBottom = useKeyboardHeight() ? spacing.sm : dockSpace - spacing.sm;
   const question = typed.trim();
   const problem = textProblem('A question', question, ASSISTANT_LIMITS.questionLength);
   const ready = online && !chat.waiting && question !== '' && !problem;

@@ -4,9 +4,9 @@ import { Button, Group, layout, Row, Tile, Txt, type IconName } from '@/ui';
 import { AuthPage } from './auth-page';
 
 const POINTS: { icon: IconName; title: string; subtitle: string }[] = [
-  { icon: 'calculator-outline', title: 'Work out the lay', subtitle: 'Exact stakes, with the workings shown' },
+  { icon: 'calculator-outline', title: 'Work out the lay', subtitle: 'Exact stakes, with workings' },
   { icon: 'receipt-outline', title: 'Log it and settle it', subtitle: 'In a few taps, online or off' },
-  { icon: 'wallet-outline', title: 'See your profit', subtitle: 'For every bookmaker and exchange' },
+  { icon: 'wallet-outline', title: 'See your profit', subtitle: 'Account by account' },
 ];
 
 export function IntroScreen() {

@@ -13,7 +13,7 @@ interface Failure {
 function describe(error: unknown): Failure {
   if (error instanceof RefusedError && (error.fields.email || error.fields.password)) return { fields: error.fields };
   if (error instanceof RefusedError || error instanceof UnreachableError) return { message: error.message };
-  return { message: "Couldn't sign in on this device. Try again." };
+  return { message: 'Could not sign in on this device. Try again.' };
 }
 
 /** The state that both forms share. Problems show after the first try, and nothing typed is cleared. */

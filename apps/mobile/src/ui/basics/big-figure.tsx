@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useColors } from '../theme/colors';
+import { emWidth } from '../theme/text-width';
 import { spacing, typeScale } from '../theme/tokens';
 import { Tappable } from './tappable';
 import { Txt, type Tone } from './txt';
@@ -8,11 +9,8 @@ import { Txt, type Tone } from './txt';
 // Sign, symbol, whole units, then the pence with any symbol that follows them.
 const AMOUNT = /^([+−-]?)(\D*)(\d.*?)((?:[.,]\d{2})?\D*)$/;
 
-/** A little over the true width in ems of bold system digits, so the size is known without measuring the text. */
-const emWidth = (text: string) =>
-  [...text].reduce((sum, letter) => sum + (/[.,\s]/.test(letter) ? 0.3 : /[A-Z%]/.test(letter) ? 0.8 : 0.68), 0);
-
 type Props = {
+  /** One amount, or several with a line each. */
   value: string;
   tone?: Tone;
   /** False where the pence matter as much as the pounds, as in a stake to place. */
@@ -26,10 +24,11 @@ type Props = {
 export function BigFigure({ value, tone = 'text', quietPence = true, trailing, onPress, testID }: Props) {
   const colors = useColors();
   const [width, setWidth] = useState(Infinity);
-  const [, sign, symbol, whole = value, pence] = AMOUNT.exec(value) ?? [];
+  const lines = value.split('\n');
+  const variant = lines.length > 1 ? 'title' : 'figure';
   const quiet = tone === 'text' && { color: colors.secondary };
-  const ems = emWidth(value);
-  const fontSize = Math.min(typeScale.figure.fontSize, Math.floor(width / ems));
+  const ems = Math.max(...lines.map(emWidth));
+  const fontSize = Math.min(typeScale[variant].fontSize, Math.floor(width / ems));
   const Box = onPress ? Tappable : View;
   return (
     <View style={styles.line}>
@@ -38,11 +37,19 @@ export function BigFigure({ value, tone = 'text', quietPence = true, trailing, o
         style={[styles.figure, { flexBasis: ems * 30 }]}
         onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
       >
-        <Txt variant="figure" tone={tone} tabular allowFontScaling={false} testID={testID} style={{ fontSize }}>
-          {sign}
-          <Text style={quiet}>{symbol}</Text>
-          {whole}
-          <Text style={quietPence && quiet}>{pence}</Text>
+        <Txt variant={variant} tone={tone} tabular allowFontScaling={false} testID={testID} style={{ fontSize }}>
+          {lines.map((line, index) => {
+            const [, sign, symbol, whole = line, pence] = AMOUNT.exec(line) ?? [];
+            return (
+              <Fragment key={index}>
+                {index > 0 && '\n'}
+                {sign}
+                <Text style={quiet}>{symbol}</Text>
+                {whole}
+                <Text style={quietPence && quiet}>{pence}</Text>
+              </Fragment>
+            );
+          })}
         </Txt>
       </Box>
       {trailing}

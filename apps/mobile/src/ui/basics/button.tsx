@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useColors } from '../theme/colors';
-import { radii, spacing } from '../theme/tokens';
+import { MAX_FONT_SCALE, radii, spacing } from '../theme/tokens';
 import { Icon, type IconName } from './icon';
 import { Tappable } from './tappable';
 import { Txt } from './txt';
@@ -20,6 +20,7 @@ export type ButtonProps = Action & {
   small?: boolean;
   busy?: boolean;
   disabled?: boolean;
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 };
@@ -32,6 +33,7 @@ export function Button({
   small,
   busy,
   disabled,
+  maxFontScale = MAX_FONT_SCALE,
   style,
   ...rest
 }: ButtonProps) {
@@ -56,6 +58,7 @@ export function Button({
         tone={tone}
         weight={fill && 'semibold'}
         align="center"
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.label}
       >
         {label}

@@ -15,8 +15,16 @@ export function Chip({ label, accessibilityLabel, active, icon = 'chevron-down',
   const tone = active ? 'onFill' : 'text';
   return (
     <Tappable {...rest} aria-label={accessibilityLabel} style={styles.target}>
-      <View style={[styles.chip, { backgroundColor: active ? colors.brandButton : colors.card }]}>
-        <Txt variant="secondary" tone={tone} weight={active ? 'semibold' : 'regular'} style={styles.label}>
+      <View
+        style={[styles.chip, icon && styles.withIcon, { backgroundColor: active ? colors.brandButton : colors.card }]}
+      >
+        <Txt
+          variant="secondary"
+          tone={tone}
+          weight={active ? 'semibold' : 'regular'}
+          numberOfLines={2}
+          style={styles.label}
+        >
           {label}
         </Txt>
         {icon && <Icon name={icon} size={16} tone={tone} />}
@@ -34,12 +42,12 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
     minHeight: 38,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
   },
+  withIcon: { gap: 2, paddingRight: spacing.sm },
   label: { flexShrink: 1 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

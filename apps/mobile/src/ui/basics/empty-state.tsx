@@ -15,7 +15,7 @@ export function EmptyState({ icon, title, text, actions = [] }: Props) {
         {title}
       </Txt>
       {text ? (
-        <Txt variant="secondary" tone="secondary" align="center" style={styles.text}>
+        <Txt variant="secondary" tone="secondary" align="center">
           {text}
         </Txt>
       ) : null}
@@ -31,6 +31,5 @@ export function EmptyState({ icon, title, text, actions = [] }: Props) {
 const styles = StyleSheet.create({
   empty: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xxl, paddingHorizontal: spacing.lg },
   title: { marginTop: spacing.sm },
-  text: { maxWidth: '100%' },
   actions: { marginTop: spacing.md, gap: spacing.xs, minWidth: 200, maxWidth: '100%' },
 });

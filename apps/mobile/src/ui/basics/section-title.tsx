@@ -29,7 +29,7 @@ export function SectionTitle({ title, action, small }: Props) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   alone: { paddingTop: spacing.sm },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

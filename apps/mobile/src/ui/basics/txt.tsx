@@ -1,6 +1,6 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useColors } from '../theme/colors';
-import { typeScale } from '../theme/tokens';
+import { MAX_FONT_SCALE, typeScale } from '../theme/tokens';
 
 export type Tone = 'text' | 'secondary' | 'brand' | 'profit' | 'error' | 'warning' | 'onFill';
 
@@ -17,8 +17,10 @@ export function Txt({ variant = 'body', tone = 'text', weight, align, tabular, s
   const color = useColors()[tone];
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...rest}
       style={[
+        styles.contained,
         typeScale[variant],
         weight && weights[weight],
         align && aligns[align],
@@ -41,4 +43,8 @@ const aligns = StyleSheet.create({
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
 });
-const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  // A browser would otherwise let an unbroken word push past its box, where a phone breaks it.
+  contained: { minWidth: 0, maxWidth: '100%' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -13,15 +13,15 @@ export type FieldProps = {
 };
 
 type Props = PropsWithChildren<
-  Pick<FieldProps, 'label' | 'error' | 'hint'> & { messageId: string; hideLabel?: boolean }
+  Pick<FieldProps, 'label' | 'error' | 'hint'> & { messageId: string; hideLabel?: boolean; labelLines?: number }
 >;
 
 /** A field's label above it, and its error or hint below. */
-export function FieldFrame({ label, hideLabel, error, hint, messageId, children }: Props) {
+export function FieldFrame({ label, hideLabel, labelLines, error, hint, messageId, children }: Props) {
   return (
     <View style={styles.frame}>
       {!hideLabel && (
-        <Txt aria-hidden variant="caption" tone="secondary">
+        <Txt aria-hidden variant="caption" tone="secondary" numberOfLines={labelLines}>
           {label}
         </Txt>
       )}

@@ -17,3 +17,5 @@ export const keypads = {
 } satisfies Record<string, TextInputProps>;
 
 export type Keypad = keyof typeof keypads;
+
+export const isNumeric = (keypad: Keypad) => keypad === 'decimal' || keypad === 'fraction' || keypad === 'signed';

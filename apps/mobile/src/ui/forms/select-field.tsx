@@ -1,10 +1,11 @@
 import { useId, useRef, useState } from 'react';
-import { Dimensions, Keyboard, StyleSheet, View } from 'react-native';
-import type { Action } from '../basics/button';
+import { AccessibilityInfo, Dimensions, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Button, type Action } from '../basics/button';
 import { Icon } from '../basics/icon';
 import type { Option } from '../basics/option';
 import { Tappable } from '../basics/tappable';
 import { Txt } from '../basics/txt';
+import { OptionSheet } from '../overlays/option-sheet';
 import { spacing } from '../theme/tokens';
 import { describeField, FieldFrame, useFieldBox, type FieldProps } from './field-frame';
 import { placeMenu, SelectMenu, type MenuPlace } from './select-menu';
@@ -31,12 +32,15 @@ export function SelectField<T extends string>({
   const id = useId();
   const anchor = useRef<View>(null);
   const [place, setPlace] = useState<MenuPlace>();
+  const [inSheet, setInSheet] = useState(false);
   const box = useFieldBox(Boolean(place), field.error);
   const chosen = options.find((option) => option.value === value);
   const listId = `${id}-list`;
 
-  const open = () => {
+  const open = async () => {
     Keyboard.dismiss();
+    // VoiceOver takes the dropdown's whole menu for one element, and could not reach its options.
+    if (Platform.OS === 'ios' && (await AccessibilityInfo.isScreenReaderEnabled())) return setInSheet(true);
     anchor.current?.measureInWindow((x, y, width, height) =>
       setPlace(placeMenu({ x, y, width, height }, Dimensions.get('window'))),
     );
@@ -60,15 +64,37 @@ export function SelectField<T extends string>({
           accessibilityValue={{ text: chosen?.label ?? placeholder }}
           testID={field.testID}
           disabled={disabled}
-          onPress={open}
+          onPress={() => void open()}
           style={box}
         >
-          <Txt weight={chosen && 'semibold'} tone={chosen && !disabled ? 'text' : 'secondary'} style={styles.value}>
+          <Txt
+            weight={chosen && 'semibold'}
+            tone={chosen && !disabled ? 'text' : 'secondary'}
+            numberOfLines={2}
+            style={styles.value}
+          >
             {chosen?.label ?? placeholder}
           </Txt>
           {!disabled && <Icon name="chevron-down" size={16} />}
         </Tappable>
       </View>
+      <OptionSheet
+        {...{ options, value, onChange }}
+        open={inSheet}
+        title={field.label}
+        onClose={() => setInSheet(false)}
+      >
+        {action && (
+          <Button
+            {...action}
+            variant="secondary"
+            onPress={() => {
+              setInSheet(false);
+              action.onPress();
+            }}
+          />
+        )}
+      </OptionSheet>
     </FieldFrame>
   );
 }

@@ -1,6 +1,17 @@
 import { useEffect, useRef, useState } from 'react';
-import { Platform, StyleSheet, TextInput, View, type CellRendererProps, type LayoutRectangle } from 'react-native';
+import {
+  Dimensions,
+  Platform,
+  StatusBar,
+  StyleSheet,
+  TextInput,
+  View,
+  type CellRendererProps,
+  type LayoutRectangle,
+  type ViewStyle,
+} from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Action } from '../basics/button';
 import { Icon } from '../basics/icon';
 import { nameEnclosingDialog, outOfReach } from '../basics/keyboard-support';
@@ -10,7 +21,9 @@ import { Txt } from '../basics/txt';
 import { useColors } from '../theme/colors';
 import { haptics } from '../theme/haptics';
 import { radii, spacing } from '../theme/tokens';
+import { InputChainContext } from './input-chain';
 import { InputContext, TextField } from './text-field';
+import { useKeyboardHeight } from './use-keyboard-height';
 
 const SEARCH_FROM = 10;
 const MIN_WIDTH = 240;
@@ -30,6 +43,17 @@ export function placeMenu(field: LayoutRectangle, window: { width: number; heigh
   };
 }
 export type MenuPlace = ReturnType<typeof placeMenu>;
+
+/** Corrects the dropdown's own placing of the menu on a phone. */
+function useMenuShift(): ViewStyle {
+  const top = useSafeAreaInsets().top + spacing.sm;
+  const keyboard = useKeyboardHeight();
+  // A search moves the menu to the top of the screen, clear of the keyboard.
+  if (keyboard)
+    return { position: 'absolute', top, maxHeight: Dimensions.get('window').height - keyboard - top - EDGE };
+  // The dropdown adds Android's status bar to a position that, edge to edge, already counts it.
+  return { transform: [{ translateY: -(StatusBar.currentHeight ?? 0) }] };
+}
 
 type Item = { label: string; description?: string; selected?: boolean; isAction?: boolean; choose: () => void };
 
@@ -57,6 +81,7 @@ export function SelectMenu<T extends string>({
 }: Props<T>) {
   const colors = useColors();
   const dropdown = useRef<IDropdownRef>(null);
+  const shift = useMenuShift();
   const [query, setQuery] = useState('');
   useEffect(() => dropdown.current?.open(), []);
 
@@ -79,14 +104,16 @@ export function SelectMenu<T extends string>({
       {options.length >= SEARCH_FROM && (
         <View style={styles.search}>
           <InputContext value={plainInput}>
-            <TextField
-              label="Search"
-              hideLabel
-              placeholder="Search"
-              autoCorrect={false}
-              value={query}
-              onChangeText={setQuery}
-            />
+            <InputChainContext value={null}>
+              <TextField
+                label="Search"
+                hideLabel
+                placeholder="Search"
+                autoCorrect={false}
+                value={query}
+                onChangeText={setQuery}
+              />
+            </InputChainContext>
           </InputContext>
         </View>
       )}
@@ -117,7 +144,7 @@ export function SelectMenu<T extends string>({
         dropdownPosition={place.side}
         maxHeight={place.maxHeight}
         style={styles.anchor}
-        containerStyle={[styles.menu, place.box, { backgroundColor: colors.card, borderColor: colors.hairline }]}
+        containerStyle={[styles.menu, place.box, shift, { backgroundColor: colors.card, borderColor: colors.hairline }]}
         flatListProps={{
           ...listbox,
           id: listId,

@@ -1,13 +1,26 @@
-import { createContext, use, useId, useState, type ElementType, type ReactNode, type Ref } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useId,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ElementType,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import type { Action } from '../basics/button';
 import { Tappable } from '../basics/tappable';
 import { Txt } from '../basics/txt';
 import { useColors } from '../theme/colors';
-import { font, MIN_TARGET, spacing, typeScale } from '../theme/tokens';
+import { font, MAX_FONT_SCALE, MIN_TARGET, spacing } from '../theme/tokens';
 import { noOutline } from '../theme/web-styles';
 import { describeField, FieldFrame, useFieldBox, type FieldProps } from './field-frame';
-import { keypads, type Keypad } from './keypads';
+import { InputChainContext } from './input-chain';
+import { isNumeric, keypads, type Keypad } from './keypads';
+import { useFittedSize } from './use-fitted-size';
 
 /** A sheet swaps in an input that tells it when to rise above the keyboard. */
 export const InputContext = createContext<{ Input: ElementType }>({ Input: TextInput });
@@ -20,17 +33,20 @@ export type TextFieldProps = FieldProps &
     /** The value was worked out for the user, not typed. */
     suggested?: boolean;
     hideLabel?: boolean;
+    /** Shortens a label that the user wrote, such as an account's name. */
+    labelLines?: number;
     /** A small link under the field. */
     action?: Action;
     /** A control inside the field's far end, such as an IconButton. */
     trailing?: ReactNode;
-    ref?: Ref<TextInput>;
+    ref?: Ref<TextInput | null>;
   };
 
 export function TextField({
   label,
   accessibilityLabel,
   hideLabel,
+  labelLines,
   error,
   hint,
   keypad = 'text',
@@ -41,10 +57,16 @@ export function TextField({
   trailing,
   onFocus,
   onBlur,
+  ref,
   ...input
 }: TextFieldProps) {
   const colors = useColors();
   const { Input } = use(InputContext);
+  const chain = use(InputChainContext);
+  const node = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => node.current);
+  useEffect(() => (node.current ? chain?.join(node.current) : undefined), [chain]);
+  const fontSize = useFittedSize(node, (isNumeric(keypad) && input.value) || '');
   const messageId = useId();
   const [focused, setFocused] = useState(false);
   const box = useFieldBox(focused, error);
@@ -59,8 +81,14 @@ export function TextField({
       onBlur?.(event);
     },
   };
+  // Naming the return key also gives iOS's decimal pad, which has none, a bar with Next on it.
+  const movesOn: TextInputProps = {
+    returnKeyType: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => node.current && chain?.moveOn(node.current),
+  };
   return (
-    <FieldFrame {...{ label, hideLabel, error, hint, messageId }}>
+    <FieldFrame {...{ label, hideLabel, labelLines, error, hint, messageId }}>
       <View style={box}>
         {prefix ? (
           <Txt aria-hidden weight="semibold" tone={input.value ? tone : 'secondary'}>
@@ -70,14 +98,17 @@ export function TextField({
         <Input
           {...describeField({ label, accessibilityLabel, error, hint }, messageId)}
           {...keypads[keypad]}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.secondary}
+          {...(chain && !input.multiline && !input.onSubmitEditing && movesOn)}
           {...input}
+          ref={node}
           {...focusHandlers}
           style={[
             styles.input,
             noOutline,
             input.multiline ? styles.multiline : input.value !== '' && styles.filled,
-            { color: colors[tone] },
+            { color: colors[tone], fontSize },
           ]}
         />
         {suffix ? (
@@ -99,7 +130,7 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  input: { ...font, flex: 1, minWidth: 0, minHeight: MIN_TARGET, padding: 0, fontSize: typeScale.body.fontSize },
+  input: { ...font, flex: 1, minWidth: 0, minHeight: MIN_TARGET, padding: 0 },
   filled: { fontWeight: '600' },
   multiline: { minHeight: 88, paddingVertical: 10, textAlignVertical: 'top' },
   trailing: { marginRight: -10 },

@@ -4,10 +4,22 @@ import { Icon, type IconName } from '../basics/icon';
 import { Tappable } from '../basics/tappable';
 import { Txt, type Tone } from '../basics/txt';
 import { useColors } from '../theme/colors';
-import { spacing } from '../theme/tokens';
+import { emWidth } from '../theme/text-width';
+import { MAX_FONT_SCALE, spacing, typeScale } from '../theme/tokens';
 
 const ROOM_FOR_TILE = 350;
-const MIN_TITLE_WIDTH = 96;
+const LETTER_WIDTH = 9;
+const TITLE_WIDTH = { least: 88, most: 124 };
+const LINES_BESIDE_VALUE = 3;
+
+const MARGINS_AND_CHEVRON = 96;
+
+/** Large text stops growing before an amount would break across lines. */
+function largestScale(value: string, windowWidth: number): number {
+  const ems = Math.max(...value.split('\n').map(emWidth));
+  const scale = (windowWidth - MARGINS_AND_CHEVRON) / (ems * typeScale.body.fontSize);
+  return Math.min(MAX_FONT_SCALE, Math.max(1, scale));
+}
 
 export type RowProps = Pick<
   AccessibilityProps,
@@ -55,13 +67,23 @@ export function Row({
   const { width, fontScale } = useWindowDimensions();
   // Where room is short a tile gives way to the words and the amount. A choice keeps its mark.
   const cramped = width / fontScale < ROOM_FOR_TILE && Boolean(value) && !rest.role;
+  const titleWidth = Math.min(
+    TITLE_WIDTH.most,
+    Math.max(subtitle ? TITLE_WIDTH.least : 0, title.length * LETTER_WIDTH),
+  );
+  const numberOfLines = value ? LINES_BESIDE_VALUE : undefined;
   const content = (
     <>
       {!cramped && leading}
       <View style={styles.body}>
-        <View style={[styles.names, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+        <View style={[styles.names, { flexBasis: titleWidth * fontScale }]}>
           <View style={styles.titleLine}>
-            <Txt weight={plain ? 'regular' : 'semibold'} tone={titleTone} style={styles.title}>
+            <Txt
+              weight={plain ? 'regular' : 'semibold'}
+              tone={titleTone}
+              numberOfLines={numberOfLines}
+              style={styles.title}
+            >
               {title}
             </Txt>
             {titleIcon && (
@@ -79,7 +101,13 @@ export function Row({
         {value || subValue ? (
           <View style={styles.values}>
             {value ? (
-              <Txt weight="semibold" tone={valueTone} align="right" tabular>
+              <Txt
+                weight="semibold"
+                tone={valueTone}
+                align="right"
+                tabular
+                maxFontSizeMultiplier={fontScale > 1 ? largestScale(value, width) : undefined}
+              >
                 {value}
               </Txt>
             ) : null}

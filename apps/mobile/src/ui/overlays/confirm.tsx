@@ -1,4 +1,4 @@
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { Button } from '../basics/button';
 import { Txt } from '../basics/txt';
@@ -18,6 +18,7 @@ function answer(agreed: boolean) {
 /** Resolves to true only when the user presses the confirming button. */
 export function confirm(question: Question): Promise<boolean> {
   answer(false);
+  Keyboard.dismiss();
   return new Promise((resolve) => useAsked.setState({ question, resolve }));
 }
 

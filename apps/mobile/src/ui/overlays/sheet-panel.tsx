@@ -6,11 +6,12 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { IconButton } from '../basics/icon-button';
 import { holdOverlay } from '../basics/keyboard-support';
 import { Txt } from '../basics/txt';
+import { InputChain } from '../forms/input-chain';
 import { InputContext } from '../forms/text-field';
 import { layout, useBottomGap } from '../screens/layout';
 import { useColors } from '../theme/colors';
 import { easeTo } from '../theme/motion';
-import { durations, radii, spacing } from '../theme/tokens';
+import { durations, MAX_BAR_FONT_SCALE, radii, spacing } from '../theme/tokens';
 import { noOutline } from '../theme/web-styles';
 import { SheetHeightContext } from './sheet-host';
 
@@ -75,21 +76,28 @@ export function SheetPanel({ title, subtitle, onClose, children }: SheetContent)
         <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
           <View style={[styles.pinned, { backgroundColor: colors.page }]}>
             <View style={styles.head}>
-              <View style={layout.fill}>
-                <Txt role="heading" aria-level={2} variant="section">
-                  {title}
-                </Txt>
-                {subtitle ? (
-                  <Txt variant="secondary" tone="secondary">
-                    {subtitle}
-                  </Txt>
-                ) : null}
-              </View>
+              <Txt
+                role="heading"
+                aria-level={2}
+                variant="section"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                style={layout.fill}
+              >
+                {title}
+              </Txt>
               <IconButton icon="close" label="Close" onPress={onClose} />
             </View>
           </View>
-          <View style={[layout.page, { paddingBottom }]}>
-            <InputContext value={sheetInput}>{children}</InputContext>
+          <View style={[layout.page, { paddingTop: subtitle ? 0 : spacing.sm, paddingBottom }]}>
+            {subtitle ? (
+              <Txt variant="secondary" tone="secondary">
+                {subtitle}
+              </Txt>
+            ) : null}
+            <InputContext value={sheetInput}>
+              <InputChain>{children}</InputChain>
+            </InputContext>
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
@@ -127,6 +135,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: spacing.page,
     paddingRight: spacing.md,
-    paddingBottom: spacing.sm,
   },
 });

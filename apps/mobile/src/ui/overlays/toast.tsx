@@ -1,8 +1,8 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { Icon } from '../basics/icon';
 import { Txt } from '../basics/txt';
-import { useDockSpace } from '../screens/layout';
 import { useColors } from '../theme/colors';
 import { haptics } from '../theme/haptics';
 import { radii, spacing } from '../theme/tokens';
@@ -46,12 +46,12 @@ function Message({ type, text1, text2 }: ToastConfigParams<unknown>) {
 const draw = (params: ToastConfigParams<unknown>) => (params.isVisible ? <Message {...params} /> : null);
 const config: ToastConfig = { success: draw, error: draw };
 
-/** Toasts float above the dock or a footer, and let every touch through. */
+/** Toasts float over the title, clear of the keyboard, sheets and footers, and let every touch through. */
 export function ToastHost() {
-  const bottomOffset = useDockSpace();
+  const topOffset = useSafeAreaInsets().top + spacing.md;
   return (
     <View style={styles.host}>
-      <Toast config={config} position="bottom" bottomOffset={bottomOffset} swipeable={false} />
+      <Toast config={config} position="top" topOffset={topOffset} swipeable={false} />
     </View>
   );
 }

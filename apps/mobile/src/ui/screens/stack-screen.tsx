@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../basics/button';
 import { IconButton } from '../basics/icon-button';
 import { Txt } from '../basics/txt';
-import { spacing } from '../theme/tokens';
+import { MAX_BAR_FONT_SCALE, spacing } from '../theme/tokens';
 import { goBack } from './go-back';
 import { KeyboardClear } from './keyboard-clear';
 import { layout, useBottomGap } from './layout';
@@ -40,14 +40,22 @@ export function StackScreen({
       <View style={[styles.header, { paddingTop: top + spacing.sm }]}>
         <View style={[styles.side, side]}>
           {back === 'chevron' && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
-          {back === 'cancel' && <Button variant="link" label="Cancel" onPress={onBack} style={styles.cancel} />}
+          {back === 'cancel' && (
+            <Button
+              variant="link"
+              label="Cancel"
+              onPress={onBack}
+              maxFontScale={MAX_BAR_FONT_SCALE}
+              style={styles.cancel}
+            />
+          )}
         </View>
         <Txt
           role="heading"
           weight="semibold"
           align="center"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={layout.fill}
         >
           {title}

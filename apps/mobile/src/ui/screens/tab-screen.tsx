@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Txt } from '../basics/txt';
-import { spacing } from '../theme/tokens';
+import { MIN_TARGET, spacing, typeScale } from '../theme/tokens';
 import { KeyboardClear } from './keyboard-clear';
 import { layout, useDockSpace } from './layout';
 import { PageScroll } from './page-scroll';
@@ -20,7 +20,7 @@ export function TabScreen({ title, right, scroll = true, children }: Props) {
   return (
     <KeyboardClear>
       <View style={[styles.header, { paddingTop: top + spacing.lg }]}>
-        <Txt role="heading" variant="title" maxFontSizeMultiplier={1.3} style={layout.fill}>
+        <Txt role="heading" variant="title" maxFontSizeMultiplier={1.3} style={styles.title}>
           {title}
         </Txt>
         {right}
@@ -35,6 +35,8 @@ export function TabScreen({ title, right, scroll = true, children }: Props) {
 }
 
 const styles = StyleSheet.create({
+  // As tall as a button beside it, so that every tab's title sits at one height.
+  title: { flex: 1, paddingVertical: (MIN_TARGET - typeScale.title.lineHeight) / 2 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,7 +3,8 @@ import type { PropsWithChildren } from 'react';
 import { SheetHost } from '../overlays/sheet-host';
 import { ScreenBoundary } from './screen-boundary';
 
-const screenOptions = { headerShown: false };
+// From iOS 26 a drag anywhere would go back, even one that reads a chart or closes a swiped row.
+const screenOptions = { headerShown: false, fullScreenGestureEnabled: false };
 const screenLayout = ({ children }: PropsWithChildren) => <ScreenBoundary>{children}</ScreenBoundary>;
 
 /** A headerless stack with its own sheet host, so that sheets see whatever providers wrap it. */

@@ -31,7 +31,8 @@ export function Dock({ tabs, action, state, navigation }: DockContent & BottomTa
   };
 
   return (
-    <View style={[styles.dock, { bottom }]}>
+    <View style={[styles.dock, { paddingBottom: bottom }]}>
+      <View style={[styles.fade, { backgroundColor: colors.page, boxShadow: `0 0 16px 16px ${colors.page}` }]} />
       <View role="tablist" style={[styles.pill, { backgroundColor: colors.dock, borderColor: colors.dockCapsule }]}>
         {tabs.map(({ name, title, icon, selectedIcon }) => {
           const selected = name === current;
@@ -69,12 +70,16 @@ export function Dock({ tabs, action, state, navigation }: DockContent & BottomTa
 const styles = StyleSheet.create({
   dock: {
     position: 'absolute',
-    left: '3.5%',
-    right: '3.5%',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: '3.5%',
     flexDirection: 'row',
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
+  // Rows fade out behind the dock, so that no scraps of them show around it.
+  fade: { position: 'absolute', top: DOCK_HEIGHT / 2, left: 0, right: 0, bottom: 0 },
   pill: {
     flex: 1,
     flexDirection: 'row',

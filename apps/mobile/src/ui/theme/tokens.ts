@@ -5,6 +5,10 @@ export const radii = { tile: 12, control: 14, group: 16, card: 20, sheet: 24, he
 export const durations = { press: 100, state: 200, sheet: 300 } as const;
 
 export const MIN_TARGET = 44;
+/** Text follows the phone's size up to double, past which an amount would not fit the screen. */
+export const MAX_FONT_SCALE = 2;
+/** For titles and bars that stay in view, and must leave room for the page. */
+export const MAX_BAR_FONT_SCALE = 1.4;
 export const COLUMN_WIDTH = 480;
 
 export const font: TextStyle = {

@@ -5,9 +5,9 @@ import { decimalOddsText } from '../bet-wording';
 import type { DraftEditor } from './draft-editor';
 
 function placeholderOf({ terms }: DraftEditor, { kind }: Slot): string | undefined {
-  if (kind === 'placeTerms') return 'such as 1/5';
+  if (kind === 'placeTerms') return 'Such as 1/5';
   if (kind !== 'totalOdds') return undefined;
-  return terms ? decimalOddsText(accumulatorOdds(terms)) : 'if boosted';
+  return terms ? decimalOddsText(accumulatorOdds(terms)) : 'If boosted';
 }
 
 type Props = Partial<NumberFieldProps> & { editor: DraftEditor; slot: Slot };

@@ -33,7 +33,7 @@ export function EventCard({ form }: { form: BetForm }) {
         />
         <TextField
           label="Market"
-          placeholder="optional"
+          placeholder="Optional"
           value={values.market}
           onChangeText={(market) => change({ market })}
           error={textProblem('The market', values.market, TEXT_LIMITS.market)}

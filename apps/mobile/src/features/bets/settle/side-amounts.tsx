@@ -35,6 +35,7 @@ export function SideAmounts({ bet, settling }: { bet: Bet; settling: Settling })
         key={side}
         kind="amount"
         label={name}
+        labelLines={1}
         accessibilityLabel={`Net amount at ${name}`}
         currency={currency}
         value={typed ?? workedText}
