@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useColors } from '../theme/colors';
 import { haptics } from '../theme/haptics';
 import { radii, spacing } from '../theme/tokens';
@@ -6,10 +6,17 @@ import type { Option } from './option';
 import { Tappable } from './tappable';
 import { Txt } from './txt';
 
+const ROOM_FOR_EQUAL_SHARES = 375;
+
 type Props<T extends string> = { label: string; options: readonly Option<T>[]; value: T; onChange: (value: T) => void };
 
 export function Segmented<T extends string>({ label, options, value, onChange }: Props<T>) {
   const colors = useColors();
+  const { width, fontScale } = useWindowDimensions();
+  // Equal shares where there is room. Elsewhere each takes what its label needs.
+  const share = width / fontScale >= ROOM_FOR_EQUAL_SHARES && {
+    minWidth: `${Math.floor(100 / options.length)}%` as const,
+  };
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.field }]}>
       {options.map((option) => {
@@ -23,7 +30,7 @@ export function Segmented<T extends string>({ label, options, value, onChange }:
               haptics.selection();
               onChange(option.value);
             }}
-            style={[styles.segment, { borderColor: colors.field }, chosen && { backgroundColor: colors.thumb }]}
+            style={[styles.segment, share, { borderColor: colors.field }, chosen && { backgroundColor: colors.thumb }]}
           >
             <Txt variant="secondary" weight={chosen ? 'semibold' : 'regular'} align="center">
               {option.label}

@@ -53,7 +53,7 @@ export function ChartFrame({
     points.map(({ value }) => value),
     plotHeight,
   );
-  const left = textWidth(axis.ticks.map(formatTick)) + spacing.sm;
+  const left = textWidth(axis.ticks.map(formatTick)) + spacing.md;
   const slot = (width - left) / points.length;
   const x = (index: number) => left + slot * (index + 0.5);
   const labelWidth = textWidth(points.map((point) => point.label));
