@@ -14,6 +14,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import type { Action } from '../basics/button';
 import { Tappable } from '../basics/tappable';
 import { Txt } from '../basics/txt';
+import { clearGoodNews } from '../overlays/toast';
 import { useColors } from '../theme/colors';
 import { font, MAX_FONT_SCALE, MIN_TARGET, spacing } from '../theme/tokens';
 import { noOutline } from '../theme/web-styles';
@@ -74,6 +75,7 @@ export function TextField({
   const focusHandlers: TextInputProps = {
     onFocus(event) {
       setFocused(true);
+      clearGoodNews();
       onFocus?.(event);
     },
     onBlur(event) {

@@ -9,10 +9,16 @@ import { MAX_FONT_SCALE, spacing, typeScale } from '../theme/tokens';
 
 const ROOM_FOR_TILE = 350;
 const LETTER_WIDTH = 9;
-const TITLE_WIDTH = { least: 88, most: 124 };
+const TITLE_WIDTH = { subtitled: 88, short: 124 };
 const LINES_BESIDE_VALUE = 3;
 
 const MARGINS_AND_CHEVRON = 96;
+
+/** The width that a title keeps before the amount drops below it: enough for two lines, or one if it is short. */
+function roomFor(title: string, subtitle: string | undefined): number {
+  const oneLine = title.length * LETTER_WIDTH;
+  return Math.max(oneLine / 2, Math.min(oneLine, TITLE_WIDTH.short), subtitle ? TITLE_WIDTH.subtitled : 0);
+}
 
 /** Large text stops growing before an amount would break across lines. */
 function largestScale(value: string, windowWidth: number): number {
@@ -67,16 +73,12 @@ export function Row({
   const { width, fontScale } = useWindowDimensions();
   // Where room is short a tile gives way to the words and the amount. A choice keeps its mark.
   const cramped = width / fontScale < ROOM_FOR_TILE && Boolean(value) && !rest.role;
-  const titleWidth = Math.min(
-    TITLE_WIDTH.most,
-    Math.max(subtitle ? TITLE_WIDTH.least : 0, title.length * LETTER_WIDTH),
-  );
   const numberOfLines = value ? LINES_BESIDE_VALUE : undefined;
   const content = (
     <>
       {!cramped && leading}
       <View style={styles.body}>
-        <View style={[styles.names, { flexBasis: titleWidth * fontScale }]}>
+        <View style={[styles.names, { flexBasis: roomFor(title, subtitle) * fontScale }]}>
           <View style={styles.titleLine}>
             <Txt
               weight={plain ? 'regular' : 'semibold'}

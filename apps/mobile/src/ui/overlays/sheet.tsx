@@ -3,6 +3,7 @@ import { useLayoutEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { SheetLayer } from './sheet-host';
 import { SheetPanel, type SheetContent } from './sheet-panel';
+import { clearGoodNews } from './toast';
 
 export type SheetProps = SheetContent & { open: boolean };
 
@@ -12,7 +13,10 @@ export function Sheet({ open, ...content }: SheetProps) {
 }
 
 function OpenSheet(content: SheetContent) {
-  useLayoutEffect(() => Keyboard.dismiss(), []);
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    clearGoodNews();
+  }, []);
   if (!useIsFocused()) return null;
   return (
     <SheetLayer>

@@ -1,13 +1,23 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { Icon } from '../basics/icon';
 import { Txt } from '../basics/txt';
+import { useDockSpace } from '../screens/layout';
 import { useColors } from '../theme/colors';
 import { haptics } from '../theme/haptics';
 import { radii, spacing } from '../theme/tokens';
 
+let lastShown: 'success' | 'error' | undefined;
+
+/** Good news gives way to whatever the user turns to next. A failure stays to be read. */
+export function clearGoodNews() {
+  if (lastShown !== 'success') return;
+  lastShown = undefined;
+  Toast.hide();
+}
+
 function show(type: 'success' | 'error', visibilityTime: number, text1: string, text2?: string) {
+  lastShown = type;
   Toast.show({ type, visibilityTime, text1, text2 });
   AccessibilityInfo.announceForAccessibility([text1, text2].filter(Boolean).join('. '));
 }
@@ -46,12 +56,12 @@ function Message({ type, text1, text2 }: ToastConfigParams<unknown>) {
 const draw = (params: ToastConfigParams<unknown>) => (params.isVisible ? <Message {...params} /> : null);
 const config: ToastConfig = { success: draw, error: draw };
 
-/** Toasts float over the title, clear of the keyboard, sheets and footers, and let every touch through. */
+/** Toasts float above the dock or a footer, and let every touch through. */
 export function ToastHost() {
-  const topOffset = useSafeAreaInsets().top + spacing.md;
+  const bottomOffset = useDockSpace();
   return (
     <View style={styles.host}>
-      <Toast config={config} position="top" topOffset={topOffset} swipeable={false} />
+      <Toast config={config} position="bottom" bottomOffset={bottomOffset} swipeable={false} />
     </View>
   );
 }
