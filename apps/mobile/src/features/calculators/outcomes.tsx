@@ -1,10 +1,13 @@
 import { resultOf } from '@mbt/domain';
+import { useWindowDimensions } from 'react-native';
 import type { DraftEditor } from '@/features/bets/draft/draft-editor';
 import { profitValue, signedMoney } from '@/features/shared/format';
 import { Group, Row, Txt } from '@/ui';
 
 /** Each outcome's profit, and how it falls between the two accounts. */
 export function Outcomes({ editor: { terms, plan, placing, currencies } }: { editor: DraftEditor }) {
+  // A side stays on one line with its amount, unless large text would then break the amount.
+  const space = useWindowDimensions().fontScale > 1.3 ? ' ' : '\u00a0';
   if (!terms || !plan) {
     return (
       <Txt variant="secondary" tone="secondary" align="center">
@@ -16,7 +19,7 @@ export function Outcomes({ editor: { terms, plan, placing, currencies } }: { edi
     <Group>
       {plan.outcomes.map((outcome) => {
         const { back, lay, profit } = resultOf(outcome, terms);
-        const split = `Bookmaker\u00a0${signedMoney(back.amount, null)} · Exchange\u00a0${signedMoney(lay.amount, null)}`;
+        const split = `Bookmaker${space}${signedMoney(back.amount, null)} · Exchange${space}${signedMoney(lay.amount, null)}`;
         const key = outcome.key ?? outcome.id;
         return (
           <Row

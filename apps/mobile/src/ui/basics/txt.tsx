@@ -1,5 +1,6 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useColors } from '../theme/colors';
+import { largestScale } from '../theme/text-width';
 import { MAX_FONT_SCALE, typeScale } from '../theme/tokens';
 
 export type Tone = 'text' | 'secondary' | 'brand' | 'profit' | 'error' | 'warning' | 'onFill';
@@ -9,15 +10,16 @@ export type TxtProps = TextProps & {
   tone?: Tone;
   weight?: keyof typeof weights;
   align?: keyof typeof aligns;
-  /** Digits of one width, so that amounts line up. */
+  /** Digits of one width, so that amounts line up. Large text stops short of breaking one. */
   tabular?: boolean;
 };
 
 export function Txt({ variant = 'body', tone = 'text', weight, align, tabular, style, ...rest }: TxtProps) {
   const color = useColors()[tone];
+  const figures = tabular && typeof rest.children === 'string' && rest.children;
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={figures ? largestScale(figures, typeScale[variant].fontSize) : MAX_FONT_SCALE}
       {...rest}
       style={[
         styles.contained,

@@ -4,27 +4,17 @@ import { Icon, type IconName } from '../basics/icon';
 import { Tappable } from '../basics/tappable';
 import { Txt, type Tone } from '../basics/txt';
 import { useColors } from '../theme/colors';
-import { emWidth } from '../theme/text-width';
-import { MAX_FONT_SCALE, spacing, typeScale } from '../theme/tokens';
+import { spacing } from '../theme/tokens';
 
 const ROOM_FOR_TILE = 350;
 const LETTER_WIDTH = 9;
 const TITLE_WIDTH = { subtitled: 88, short: 124 };
 const LINES_BESIDE_VALUE = 3;
 
-const MARGINS_AND_CHEVRON = 96;
-
 /** The width that a title keeps before the amount drops below it: enough for two lines, or one if it is short. */
 function roomFor(title: string, subtitle: string | undefined): number {
   const oneLine = title.length * LETTER_WIDTH;
   return Math.max(oneLine / 2, Math.min(oneLine, TITLE_WIDTH.short), subtitle ? TITLE_WIDTH.subtitled : 0);
-}
-
-/** Large text stops growing before an amount would break across lines. */
-function largestScale(value: string, windowWidth: number): number {
-  const ems = Math.max(...value.split('\n').map(emWidth));
-  const scale = (windowWidth - MARGINS_AND_CHEVRON) / (ems * typeScale.body.fontSize);
-  return Math.min(MAX_FONT_SCALE, Math.max(1, scale));
 }
 
 export type RowProps = Pick<
@@ -103,13 +93,7 @@ export function Row({
         {value || subValue ? (
           <View style={styles.values}>
             {value ? (
-              <Txt
-                weight="semibold"
-                tone={valueTone}
-                align="right"
-                tabular
-                maxFontSizeMultiplier={fontScale > 1 ? largestScale(value, width) : undefined}
-              >
+              <Txt weight="semibold" tone={valueTone} align="right" tabular>
                 {value}
               </Txt>
             ) : null}
