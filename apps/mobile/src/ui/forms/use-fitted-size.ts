@@ -13,7 +13,7 @@ export function useFittedSize(input: RefObject<TextInput | null>, number: string
   const [room, setRoom] = useState(Infinity);
   const long = number.length > ALWAYS_FITS;
   useLayoutEffect(() => {
-    if (long) setRoom(input.current?.getBoundingClientRect().width || Infinity);
+    if (long) input.current?.measure((_x, _y, width) => setRoom(width || Infinity));
   }, [input, long, number, windowWidth]);
   const fitted = long ? Math.floor(room / emWidth(number)) : Infinity;
   return Math.min(typeScale.body.fontSize, Math.max(SMALLEST, fitted) / Math.min(fontScale, MAX_FONT_SCALE));

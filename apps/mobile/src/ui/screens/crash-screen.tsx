@@ -18,7 +18,9 @@ export function onScreenCrash(listener: (error: Error) => void): void {
 export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   useEffect(() => crashListener?.(error), [error]);
   const goHome = () => {
-    router.dismissTo('/');
+    // A tab has nothing to dismiss.
+    if (router.canDismiss()) router.dismissTo('/');
+    else router.navigate('/');
     void retry();
   };
   // The root layout may be what failed, so this brings its own colours.
