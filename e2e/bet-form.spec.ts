@@ -51,6 +51,18 @@ test('leaving a changed form asks first', async ({ page }) => {
   await expect(page.getByRole('tab', { name: 'Dashboard' })).toBeVisible();
 });
 
+test('the browser’s Back asks too', async ({ page }) => {
+  await openTab(page, 'Tracker');
+  await button(page, 'Add bet').tap();
+  await field(page, 'Event').fill('Half typed');
+  await page.evaluate('history.back()');
+  await button(page, 'Keep editing').tap();
+  await expect(field(page, 'Event')).toHaveValue('Half typed');
+  await page.evaluate('history.back()');
+  await button(page, 'Discard').tap();
+  await expect(page.getByRole('heading', { name: 'Tracker' })).toBeVisible();
+});
+
 test('commission follows the exchange until it is typed, and a typed stake returns to its suggestion', async ({
   page,
 }) => {

@@ -81,5 +81,3 @@ export interface RecordOf {
 export type Entity = keyof RecordOf;
 /** In the order in which records refer to each other. */
 export const ENTITIES = ['account', 'freeBet', 'bet'] as const satisfies Entity[];
-
-export type EntityRecord = { [E in Entity]: { entity: E; record: RecordOf[E] } }[Entity];

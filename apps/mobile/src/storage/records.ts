@@ -28,7 +28,7 @@ export const TABLES: { [E in Entity]: { name: string; columns(record: RecordOf[E
 export const parseRecord = <E extends Entity>(row: { record: string }): RecordOf[E] => JSON.parse(row.record);
 
 /** Deleted records are read too. */
-export async function readRecords<E extends Entity>(sql: Sql, entity: E, ids: string[]): Promise<RecordOf[E][]> {
+async function readRecords<E extends Entity>(sql: Sql, entity: E, ids: string[]): Promise<RecordOf[E][]> {
   const rows = await sql.all<{ record: string }>(
     `SELECT record FROM ${TABLES[entity].name} WHERE id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(ids)],

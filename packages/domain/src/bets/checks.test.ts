@@ -10,6 +10,7 @@ const settled = { outcome: 'layWon', settledDay: '2026-06-15' };
 
 test.for([
   [{}, null],
+  [{ probability: undefined }, null],
   [{ event: ' ' }, 'Enter the event'],
   [{ notes: 'x'.repeat(2001) }, 'Notes must be at most 2000 characters'],
   [{ eventDate: '2026-06-20T15:00:00Z' }, 'The event day does not match the event date'],

@@ -49,7 +49,7 @@ function numbersProblem(bet: BetEntry): string | null {
   }
   // Every bet holds back odds: an accumulator's are worked out from its legs.
   const stray = FIELD_KEYS.find(
-    (key) => key !== 'backOdds' && bet[key] !== null && !slots.some(({ path }) => path === key),
+    (key) => key !== 'backOdds' && valueAt(bet, key) !== null && !slots.some(({ path }) => path === key),
   );
   return stray ? `This bet has no use for ${stray}` : returnProblem(bet);
 }

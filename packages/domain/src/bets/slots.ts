@@ -61,7 +61,8 @@ function legPlace(path: FieldPath): { leg: number; key: LegFieldKey } | null {
 
 export function valueAt(terms: Terms, path: FieldPath): string | null {
   const place = legPlace(path);
-  return place ? (terms.legs[place.leg]?.[place.key] ?? null) : terms[path as FieldKey];
+  // A bet stored before a field existed does not have it at all.
+  return (place ? terms.legs[place.leg]?.[place.key] : terms[path as FieldKey]) ?? null;
 }
 
 export function withValue<T extends Terms>(terms: T, path: FieldPath, value: string): T {

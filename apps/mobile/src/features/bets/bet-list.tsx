@@ -52,6 +52,7 @@ export function BetList({ filter, header, empty, bottomSpace, figure = ownProfit
           {...{ first, last, figure }}
           listed={item}
           accountName={namesAccount ? accountById(backAccountId)?.name : undefined}
+          alwaysNamed={Boolean(filter.accountId)}
           onOpen={setOpened}
         />
       </View>

@@ -25,6 +25,8 @@ export function ownProfit(bet: Bet): BetFigure {
 type Props = {
   listed: ListedBet;
   accountName?: string;
+  /** Names the account on settled rows too, where there is otherwise no room for it. */
+  alwaysNamed: boolean;
   first: boolean;
   last: boolean;
   figure: (bet: Bet) => BetFigure;
@@ -35,12 +37,12 @@ type Props = {
 const sameRow = ({ listed: before, ...was }: Props, { listed: after, ...now }: Props) =>
   shallow(was, now) && (before === after || JSON.stringify(before) === JSON.stringify(after));
 
-export const BetRow = memo(function BetRow({ listed, accountName, first, last, figure, onOpen }: Props) {
+export const BetRow = memo(function BetRow({ listed, accountName, alwaysNamed, first, last, figure, onOpen }: Props) {
   const store = useLocalStore();
   const { bet } = listed;
   const shown = figure(bet);
   // The status stands once: as the row's value, or else here.
-  const detail = shown.value === STATUS_NAMES.pending ? accountName : STATUS_NAMES[bet.status];
+  const status = shown.value !== STATUS_NAMES.pending && STATUS_NAMES[bet.status];
   const actions: SwipeItem[] = [
     { label: 'Settle', icon: 'checkmark', kind: 'primary', onPress: () => onOpen(listed) },
     { label: 'Edit', icon: 'create-outline', onPress: () => editBet(bet) },
@@ -54,7 +56,9 @@ export const BetRow = memo(function BetRow({ listed, accountName, first, last, f
           leading={<Tile icon={betTypeIcon(bet.type)} />}
           title={bet.event}
           titleIcon={syncIcon(listed)}
-          subtitle={[BET_TYPES[bet.type].name, detail].filter(Boolean).join(' · ')}
+          subtitle={[BET_TYPES[bet.type].name, (alwaysNamed || !status) && accountName, status]
+            .filter(Boolean)
+            .join(' · ')}
           {...shown}
           onPress={() => onOpen(listed)}
         />

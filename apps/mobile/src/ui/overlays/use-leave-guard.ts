@@ -1,11 +1,11 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useEffect, useRef } from 'react';
-import { Platform } from 'react-native';
 import { goBack } from '../screens/go-back';
+import { guardBrowserExits } from './browser-exits';
 import { confirm } from './confirm';
 
-export const confirmDiscard = () =>
+const confirmDiscard = () =>
   confirm({
     title: 'Discard your changes?',
     message: 'What you typed here has not been saved.',
@@ -24,12 +24,11 @@ export function useLeaveGuard(changed: boolean) {
   });
 
   useEffect(() => {
-    if (!changed) released.current = false;
-    if (!changed || Platform.OS !== 'web') return;
-    const warn = (event: Event) => released.current || event.preventDefault();
-    window.addEventListener('beforeunload', warn);
-    return () => window.removeEventListener('beforeunload', warn);
-  }, [changed]);
+    released.current &&= changed;
+    if (!changed) return;
+    const holds = () => !released.current;
+    return guardBrowserExits({ onUnload: holds, onBack: () => holds() && navigation.isFocused() });
+  }, [changed, navigation]);
 
   return useCallback((navigate: () => void = goBack) => {
     released.current = true;

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import '../overlays/browser-exits';
 import { ConfirmHost } from '../overlays/confirm';
 import { ToastHost } from '../overlays/toast';
 import { layout } from '../screens/layout';

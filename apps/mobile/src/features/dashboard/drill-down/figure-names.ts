@@ -21,7 +21,8 @@ export function scopeName({ bets }: DrillDown, accountById: (id: string | null) 
   return [
     exchange ? `${account}, laid at ${exchange}` : account,
     bets.status === 'pending' ? 'Any date' : rangeName(bets),
-    types.length > 2 ? `${types.length} bet types` : types.join(', '),
+    // A longer list is the figure's own choice of types, which its name already gives.
+    types.length <= 2 && types.join(', '),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -15,7 +15,8 @@ export function ViewSwitch() {
     <>
       <Segmented label="Profit view" options={OPTIONS} value={view} onChange={(next) => choose({ view: next })} />
       <Txt variant="caption" tone="secondary" align="center">
-        Profit is as on the statement. Earned adds the lays.
+        Account profit matches the statement. Earned from offers adds the lays, so it shows what a bookmaker really made
+        you.
       </Txt>
     </>
   );
