@@ -1,0 +1,99 @@
+import type { Page } from '@playwright/test';
+import { button, expect, expectAccessible, field, fillFields, openTab, signUp, test } from './support';
+import { awkwardLedger, LONG_EVENT } from './support/awkward-ledger';
+import { installLedger } from './support/ledger';
+import { TOURS } from './support/screen-tour';
+
+/** Runs in the page. Lists text that spills out of its box or off the screen, and numbers too long for their field. */
+function findOverflow(): string[] {
+  const spills = (element: Element) => {
+    const { left, right, width } = element.getBoundingClientRect();
+    const edge = Math.min(innerWidth, element.parentElement!.getBoundingClientRect().right);
+    return width > 0 && (left < -1 || right > edge + 1);
+  };
+  const texts = [...document.querySelectorAll('[dir="auto"]')].filter((text) => !text.closest('[aria-hidden="true"]'));
+  const numbers = [...document.querySelectorAll('input')].filter(({ value }) => /^[-+−£€\d.,]+$/.test(value));
+  return [
+    ...texts.filter(spills).map((text) => text.textContent),
+    ...numbers.filter((input) => input.scrollWidth > input.clientWidth + 1).map(({ value }) => value),
+  ];
+}
+
+for (const [name, tour] of Object.entries(TOURS)) {
+  test(`the screens for ${name} fit a small phone, and are accessible in both themes`, async ({ page }) => {
+    test.slow();
+    const warnings: string[] = [];
+    page.on('console', (message) => message.type() === 'warning' && warnings.push(message.text()));
+    await page.setViewportSize({ width: 320, height: 568 });
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+
+    await tour(page, (screen) =>
+      test.step(screen, async () => {
+        await expect.poll(() => page.evaluate(findOverflow), 'sideways overflow').toEqual([]);
+        await page.emulateMedia({ colorScheme: 'light' });
+        await expectAccessible(page);
+        // The themes differ in colour alone.
+        await page.emulateMedia({ colorScheme: 'dark' });
+        await expectAccessible(page, 'color-contrast');
+      }),
+    );
+
+    expect(warnings).toEqual([]);
+  });
+}
+
+async function expectReturnToVisit(page: Page, names: string[]) {
+  await field(page, names[0]).focus();
+  for (const name of names) {
+    await expect(field(page, name)).toBeFocused();
+    await page.keyboard.press('Enter');
+  }
+  await expect(page.locator('input:focus')).toHaveCount(0);
+}
+
+test('Return moves on through a calculator and Add Bet, and a field stays in view above the keyboard', async ({
+  page,
+}) => {
+  await signUp(page);
+  await page.goto('/calculator/qualifying');
+  await expectReturnToVisit(page, ['Back stake', 'Back odds', 'Lay odds', 'Commission']);
+  await fillFields(page, { 'Back stake': '25', 'Back odds': '3', 'Lay odds': '3.1' });
+  await button(page, 'Save as bet').tap();
+  await expectReturnToVisit(page, [
+    'Event',
+    'Market',
+    'Back stake',
+    'Back odds',
+    'Lay odds',
+    'Commission',
+    'Lay stake',
+  ]);
+
+  // A keyboard takes this much of the height.
+  await field(page, 'Lay stake').focus();
+  await page.setViewportSize({ width: 390, height: 500 });
+  await expect(field(page, 'Lay stake')).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
+});
+
+test('a screen that fails shows a way back, and the others still work', async ({ page, consoleErrors }) => {
+  consoleErrors.allow(/damaged|TypeError/);
+  const ledger = awkwardLedger();
+  // No version of the app writes this, and neither the Tracker nor Edit Bet can draw it.
+  const damaged = Object.assign(
+    ledger.bets.find(({ event }) => event === LONG_EVENT),
+    { event: { damaged: true } },
+  );
+  await signUp(page);
+  await installLedger(page, ledger);
+
+  for (const openFailingScreen of [() => openTab(page, 'Tracker'), () => page.goto(`/bet/${damaged.id}`)]) {
+    await openFailingScreen();
+    await expect(page.getByRole('heading', { name: 'This screen stopped working' })).toBeVisible();
+    await expectAccessible(page);
+    await button(page, 'Back to the Dashboard').tap();
+    await expect(page.getByTestId('total-profit')).toBeVisible();
+  }
+  await openTab(page, 'Calculators');
+  await expect(button(page, /^Standard Lay/)).toBeVisible();
+});
