@@ -10,7 +10,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import type { Action } from '../basics/button';
 import { Tappable } from '../basics/tappable';
 import { Txt } from '../basics/txt';
@@ -104,6 +104,8 @@ export function TextField({
           placeholderTextColor={colors.secondary}
           {...(chain && !input.multiline && !input.onSubmitEditing && movesOn)}
           {...input}
+          // A browser selects a moment after focus, which would catch a quickly typed first digit.
+          {...(Platform.OS === 'web' && !input.value && { selectTextOnFocus: false })}
           ref={node}
           {...focusHandlers}
           style={[

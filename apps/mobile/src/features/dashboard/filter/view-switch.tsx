@@ -15,8 +15,7 @@ export function ViewSwitch() {
     <>
       <Segmented label="Profit view" options={OPTIONS} value={view} onChange={(next) => choose({ view: next })} />
       <Txt variant="caption" tone="secondary" align="center">
-        Account profit matches the statement. Earned from offers adds the lays, so it shows what a bookmaker really made
-        you.
+        Account profit matches the statement. Earned from offers adds the lays, to show what you really made.
       </Txt>
     </>
   );
