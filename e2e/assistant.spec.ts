@@ -69,7 +69,7 @@ test('a failed question is kept, can be tried again, and is counted once', async
   consoleErrors.allowNetworkFailures();
   await page.route('**/assistant', (route) => route.abort(), { times: 1 });
   await send(page, 'What is liability?');
-  await expect(page.getByRole('alert')).toContainText('Cannot reach the server');
+  await expect(page.getByRole('alert')).toContainText("Can't reach the server");
   await page.getByRole('button', { name: 'Try again' }).tap();
   await expect(answers(page)).toContainText('Liability is');
   await expect(page.getByTestId('question')).toHaveCount(1);

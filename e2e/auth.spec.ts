@@ -62,7 +62,7 @@ test('an unreachable server keeps the form', async ({ page, context, newDevice, 
   await fillLogin(page, login);
   await context.setOffline(true);
   await button(page, 'Sign in').tap();
-  await expect(page.getByText('Cannot reach the server')).toBeVisible();
+  await expect(page.getByText("Can't reach the server")).toBeVisible();
 
   await context.setOffline(false);
   await button(page, 'Sign in').tap();

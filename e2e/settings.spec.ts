@@ -106,7 +106,7 @@ test('deleting the account needs the server, clears the device and signs out the
   await row(page, 'Delete account').tap();
   await context.setOffline(true);
   await inDialog(page, 'Delete everything').tap();
-  await expect(page.getByText('Cannot reach the server')).toBeVisible();
+  await expect(page.getByText("Can't reach the server")).toBeVisible();
   expect(await whatTheDeviceHolds(page)).toContain(`bets-${userId}`);
 
   await context.setOffline(false);

@@ -102,5 +102,5 @@ test('a server that never answers, or has stopped, is unreachable', async () => 
   const stopped = await startTestServer();
   await stopped.close();
   const client = createApiClient({ baseUrl: stopped.url, tokens: memoryTokens() });
-  await expect(client.anonymous.get('/health')).rejects.toThrow('Cannot reach the server');
+  await expect(client.anonymous.get('/health')).rejects.toThrow("Can't reach the server");
 });

@@ -5,7 +5,7 @@ export class UnreachableError extends Error {
   override name = 'UnreachableError';
 
   constructor(cause?: unknown) {
-    super('Cannot reach the server', { cause });
+    super("Can't reach the server", { cause });
   }
 }
 

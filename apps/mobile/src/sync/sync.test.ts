@@ -63,7 +63,7 @@ test('a bet stays unsynced until the server has confirmed it, and a lost reply c
   const { phone, tablet, bet, syncAll } = await twoDevices();
   await edit(phone, bet.id, { notes: 'first' });
   duringNextRequest(phone, loseReply);
-  await expect(phone.sync()).rejects.toThrow('Cannot reach the server');
+  await expect(phone.sync()).rejects.toThrow("Can't reach the server");
   expect(await states(phone)).toEqual(['local']);
 
   await edit(phone, bet.id, { notes: 'second' });
