@@ -2,6 +2,7 @@ import {
   BET_TYPE_IDS,
   BET_TYPES,
   type Bet,
+  expiresSoon,
   freeBetProblem,
   freeBetStatus,
   type FreeBet,
@@ -14,7 +15,12 @@ import { putChange, rebaseEdit, syncColumns, type SyncStatus } from './outbox';
 import { parseRecord, readRecord } from './records';
 import { placeholders, type Sql, type SqlValue } from './sql';
 
-export type ListedFreeBet = SyncStatus & { freeBet: FreeBet; status: FreeBetStatus; usedBetId: string | null };
+export type ListedFreeBet = SyncStatus & {
+  freeBet: FreeBet;
+  status: FreeBetStatus;
+  usedBetId: string | null;
+  expiring: boolean;
+};
 
 const USED_BET_ID = '(SELECT id FROM bets WHERE deleted = 0 AND freeBetId = freeBets.id)';
 
@@ -26,7 +32,8 @@ async function select(sql: Sql, now: Date, clauses: string, params: SqlValue[]):
   );
   return rows.map(({ record, ...row }) => {
     const freeBet = parseRecord<'freeBet'>({ record });
-    return { ...row, freeBet, status: freeBetStatus({ ...freeBet, usedBetId: row.usedBetId }, now) };
+    const status = freeBetStatus({ ...freeBet, usedBetId: row.usedBetId }, now);
+    return { ...row, freeBet, status, expiring: status === 'available' && expiresSoon(freeBet, now) };
   });
 }
 

@@ -15,9 +15,9 @@ export interface Surroundings {
  */
 export interface LocalStore extends Surroundings {
   read<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
-  /** Commits all of the work or none of it, then tells the listeners. */
+  /** Commits all of the work or none of it, then tells the listeners and waits for them. */
   write<T>(work: (sql: Sql) => Promise<T>, origin?: WriteOrigin): Promise<T>;
-  onWrite(listener: (origin: WriteOrigin) => void): () => void;
+  onWrite(listener: (origin: WriteOrigin) => unknown): () => void;
   close(): Promise<void>;
 }
 
@@ -66,7 +66,7 @@ export async function openLocalStore(connection: Connection, surroundings: Surro
     throw error;
   }
 
-  const listeners = new Set<(origin: WriteOrigin) => void>();
+  const listeners = new Set<(origin: WriteOrigin) => unknown>();
   let lastTurn: Promise<unknown> = Promise.resolve();
   let allWork: Promise<unknown> = lastTurn;
   function inTurn<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
@@ -85,7 +85,7 @@ export async function openLocalStore(connection: Connection, surroundings: Surro
     read: betweenTurns,
     async write(work, origin = 'user') {
       const result = await inTurn((sql) => inTransaction(sql, work));
-      if (origin !== 'quiet') listeners.forEach((listener) => listener(origin));
+      if (origin !== 'quiet') await Promise.allSettled([...listeners].map(async (listener) => listener(origin)));
       return result;
     },
     onWrite(listener) {

@@ -28,6 +28,6 @@ export async function movePosition(sql: Sql, change: Partial<Position>): Promise
 
 /** The position, and whether any change is waiting to be pushed. */
 export async function readProgress(sql: Sql): Promise<Position & { queued: boolean }> {
-  const queued = await sql.all('SELECT 1 FROM outbox LIMIT 1');
-  return { ...(await readPosition(sql)), queued: queued.length > 0 };
+  const [position, queued] = await Promise.all([readPosition(sql), sql.all('SELECT 1 FROM outbox LIMIT 1')]);
+  return { ...position, queued: queued.length > 0 };
 }

@@ -25,7 +25,8 @@ export type Pennies = number;
 /** Rounds a calculated figure, or reads a stored amount, which is whole pennies already. */
 export function toPennies(amount: Dec | string): Pennies {
   const [whole, fraction = ''] = (typeof amount === 'string' ? amount : moneyString(amount)).split('.');
-  return Number(whole + fraction.padEnd(2, '0').slice(0, 2)) || 0;
+  // Adding zero turns −0 into 0.
+  return Number(whole + fraction.padEnd(2, '0').slice(0, 2)) + 0;
 }
 
 export const fromPennies = (pennies: Pennies): Dec => dec(pennies).div(100);

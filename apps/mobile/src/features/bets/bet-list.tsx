@@ -1,8 +1,9 @@
 import { startOf, type Bet } from '@mbt/domain';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo, useState, type ComponentProps, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { useAccounts, useLocalStore } from '@/features/shared/stored';
+import { useToday } from '@/features/shared/use-today';
 import { readBetPage, type BetFilter, type Cursor, type ListedBet } from '@/storage/bet-pages';
 import { dateLabel, EmptyState, SectionTitle, spacing } from '@/ui';
 import { BetRow, ownProfit, type BetFigure } from './bet-row';
@@ -17,6 +18,9 @@ type Props = {
   /** What each row shows, if not the bet's own profit. */
   figure?: (bet: Bet) => BetFigure;
 };
+
+// A browser lays out every drawn row again when the list comes back into view. A phone needs more in hand for a fling.
+const SCREENS_DRAWN = Platform.OS === 'web' ? 3 : 7;
 
 function useBetPages(filter: BetFilter) {
   const store = useLocalStore();
@@ -34,6 +38,7 @@ export function BetList({ filter, header, empty, bottomSpace, figure = ownProfit
   const { accountById } = useAccounts();
   const { data, fetchNextPage, hasNextPage, isFetching } = useBetPages(filter);
   const bets = useMemo(() => data?.pages.flatMap((page) => page.bets), [data]);
+  const today = useToday();
   const [opened, setOpened] = useState<ListedBet | null>(null);
 
   const renderItem = ({ item, index }: { item: ListedBet; index: number }) => {
@@ -45,7 +50,7 @@ export function BetList({ filter, header, empty, bottomSpace, figure = ownProfit
       <View>
         {first && (
           <View style={styles.day}>
-            <SectionTitle small title={dateLabel(startOf(eventDay), 'date')} />
+            <SectionTitle small title={dateLabel(startOf(eventDay), 'date', startOf(today))} />
           </View>
         )}
         <BetRow
@@ -67,7 +72,7 @@ export function BetList({ filter, header, empty, bottomSpace, figure = ownProfit
         keyExtractor={({ bet }) => bet.id}
         renderItem={renderItem}
         initialNumToRender={12}
-        windowSize={5}
+        windowSize={SCREENS_DRAWN}
         onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}
         onEndReachedThreshold={1}
         ListHeaderComponent={header}

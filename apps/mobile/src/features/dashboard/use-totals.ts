@@ -42,11 +42,8 @@ export function useTotals<T>(key: QueryKey, report: Report<T>): T | undefined {
   const store = useLocalStore();
   const inView = useInView();
   const readLocal = async (sql: Sql) => {
-    const progress = await readProgress(sql);
-    return {
-      ...progress,
-      totals: progress.download ? undefined : await report((query) => readTotals(sql, query), sql),
-    };
+    const [progress, totals] = await Promise.all([readProgress(sql), report((query) => readTotals(sql, query), sql)]);
+    return { ...progress, totals: progress.download ? undefined : totals };
   };
   const { data: local } = useQuery<Awaited<ReturnType<typeof readLocal>>>({
     queryKey: ['totals', ...key],

@@ -1,5 +1,10 @@
+import { startOf } from '@mbt/domain';
+import { useToday } from '@/features/shared/use-today';
 import { dateLabel } from '@/ui';
 
-/** "today 15:00", "3 Feb 19:45" */
-export const expiryText = (expiresAt: string): string =>
-  dateLabel(new Date(expiresAt), 'datetime').replace(/^\D/, (letter) => letter.toLowerCase());
+/** Writes "today 15:00" or "3 Feb 19:45". At midnight, "tomorrow" becomes "today". */
+export function useExpiryText(): (expiresAt: string) => string {
+  const today = useToday();
+  return (expiresAt) =>
+    dateLabel(new Date(expiresAt), 'datetime', startOf(today)).replace(/^\D/, (letter) => letter.toLowerCase());
+}

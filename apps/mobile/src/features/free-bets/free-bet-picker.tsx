@@ -3,7 +3,7 @@ import { money } from '@/features/shared/format';
 import { useAccounts } from '@/features/shared/stored';
 import { listFreeBetChoices } from '@/storage/free-bets';
 import { SelectField, type Option } from '@/ui';
-import { expiryText } from './expiry-text';
+import { useExpiryText } from './expiry-text';
 import { useStoredByClock } from './use-free-bets';
 
 const NONE = 'none';
@@ -18,6 +18,7 @@ type Props = {
 };
 
 export function FreeBetPicker({ accountId, value, betId = null, onChange }: Props) {
+  const expiryText = useExpiryText();
   const account = useAccounts().accountById(accountId ?? null);
   const stored = useStoredByClock(['choices', accountId, betId, value], async (sql, now) =>
     accountId ? listFreeBetChoices(sql, now, { accountId, betId, chosenId: value }) : [],

@@ -1,11 +1,10 @@
-import { expiresSoon } from '@mbt/domain';
 import { router } from 'expo-router';
 import { money } from '@/features/shared/format';
 import { useAccounts } from '@/features/shared/stored';
 import { syncIcon } from '@/features/shared/sync-icon';
 import type { ListedFreeBet } from '@/storage/free-bets';
 import { Row, Tile } from '@/ui';
-import { expiryText } from './expiry-text';
+import { useExpiryText } from './expiry-text';
 
 export const STATUS_NAMES = { available: 'Available', used: 'Used', expired: 'Expired' } as const;
 const EXPIRY_WORDS = { available: 'Expires', used: 'Expiry', expired: 'Expired' } as const;
@@ -13,14 +12,13 @@ const STATUS_ICONS = { available: 'gift-outline', used: 'checkmark', expired: 't
 
 export const openFreeBet = (id: string) => router.push(`/free-bet/${id}`);
 
-const isUrgent = ({ freeBet, status }: ListedFreeBet) => status === 'available' && expiresSoon(freeBet, new Date());
-
 export function StatusTile({ listed }: { listed: ListedFreeBet }) {
-  const tone = isUrgent(listed) ? 'warning' : listed.status === 'available' ? 'brand' : 'secondary';
+  const tone = listed.expiring ? 'warning' : listed.status === 'available' ? 'brand' : 'secondary';
   return <Tile icon={STATUS_ICONS[listed.status]} tone={tone} />;
 }
 
 export function FreeBetRow({ listed }: { listed: ListedFreeBet }) {
+  const expiryText = useExpiryText();
   const { freeBet, status, rejection } = listed;
   const account = useAccounts().accountById(freeBet.accountId);
   const expiry = `${EXPIRY_WORDS[status]} ${expiryText(freeBet.expiresAt)}`;
@@ -31,7 +29,7 @@ export function FreeBetRow({ listed }: { listed: ListedFreeBet }) {
       title={account?.name ?? 'Deleted bookmaker'}
       titleIcon={syncIcon(listed)}
       subtitle={rejection ? `${expiry}\nThe server refused it: ${rejection}` : expiry}
-      subtitleTone={rejection ? 'error' : isUrgent(listed) ? 'warning' : 'secondary'}
+      subtitleTone={rejection ? 'error' : listed.expiring ? 'warning' : 'secondary'}
       value={money(freeBet.value, account?.currency ?? null)}
       subValue={STATUS_NAMES[status]}
       chevron

@@ -8,7 +8,7 @@ import { readFreeBet, type ListedFreeBet } from '@/storage/free-bets';
 import { readRecord } from '@/storage/records';
 import { Button, Group, Notice, Row, StackScreen } from '@/ui';
 import { askToDeleteFreeBet } from './delete-free-bet';
-import { expiryText } from './expiry-text';
+import { useExpiryText } from './expiry-text';
 import { FreeBetFields } from './free-bet-fields';
 import { STATUS_NAMES, StatusTile } from './free-bet-row';
 import { MarkUsedSheet } from './mark-used-sheet';
@@ -18,6 +18,7 @@ import { useStoredByClock } from './use-free-bets';
 const TITLE = 'Free Bet';
 
 function Standing({ listed, usedBy }: { listed: ListedFreeBet; usedBy: Bet | null }) {
+  const expiryText = useExpiryText();
   const { freeBet, status } = listed;
   const shared = {
     leading: <StatusTile listed={listed} />,

@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import { reloadAppAsync } from 'expo';
 import { router } from 'expo-router';
 import { useEffect, useState, type PropsWithChildren } from 'react';
@@ -9,18 +9,14 @@ import { listAccounts } from '@/storage/accounts';
 import { NewerDatabase, type LocalStore } from '@/storage/local-store';
 import { storeOf } from '@/storage/user-store';
 import { EmptyState, StackScreen } from '@/ui';
+import { createQueries, readAgain } from './queries';
 import { ACCOUNTS_KEY, LocalStoreContext } from './stored';
 
 type Opened = { store: LocalStore; queries: QueryClient };
 
 async function open(userId: string): Promise<Opened> {
   const store = await storeOf(userId);
-  // The device is the source, so an answer holds until a write, and is dropped with the screen that asked.
-  const queries = new QueryClient({
-    defaultOptions: {
-      queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false, throwOnError: true },
-    },
-  });
+  const queries = createQueries();
   await queries.fetchQuery({ queryKey: ACCOUNTS_KEY, queryFn: () => store.read(listAccounts), gcTime: Infinity });
   return { store, queries };
 }
@@ -50,16 +46,7 @@ function UserStore({ userId, children }: PropsWithChildren<{ userId: string }>) 
   useEffect(() => {
     open(userId).then(setOpened, (error) => setFailure(explain(error)));
   }, [userId]);
-  useEffect(
-    () =>
-      opened?.store.onWrite(() => {
-        // Cancelling first restarts a first read that began before the write, which invalidating alone would keep.
-        void opened.queries
-          .cancelQueries({ predicate: (query) => !query.isStatic() })
-          .then(() => opened.queries.invalidateQueries());
-      }),
-    [opened],
-  );
+  useEffect(() => opened?.store.onWrite(() => readAgain(opened.queries)), [opened]);
   // Any change of route makes the router write the address again, now that it has its screens.
   useEffect(() => {
     if (opened && Platform.OS === 'web') router.setParams({});

@@ -11,7 +11,7 @@ import {
 import { useMemo } from 'react';
 import { create } from 'zustand';
 import { useSession } from '@/services/session';
-import { useToday } from './use-today';
+import { useToday } from '@/features/shared/use-today';
 
 export interface ProfitChoices {
   dates: RangePreset | Required<DayRange>;
