@@ -17,6 +17,8 @@ export interface LocalStore extends Surroundings {
   read<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
   /** Commits all of the work or none of it, then tells the listeners and waits for them. */
   write<T>(work: (sql: Sql) => Promise<T>, origin?: WriteOrigin): Promise<T>;
+  /** For a run of large writes. Each rewrites much the same index pages, so SQLite's log is copied back only now and then. */
+  inBulk<T>(writes: () => Promise<T>): Promise<T>;
   onWrite(listener: (origin: WriteOrigin) => unknown): () => void;
   close(): Promise<void>;
 }
@@ -87,6 +89,12 @@ export async function openLocalStore(connection: Connection, surroundings: Surro
       const result = await inTurn((sql) => inTransaction(sql, work));
       if (origin !== 'quiet') await Promise.allSettled([...listeners].map(async (listener) => listener(origin)));
       return result;
+    },
+    async inBulk(writes) {
+      await inTurn((sql) => sql.script('PRAGMA wal_autocheckpoint = 16000'));
+      return writes().finally(() =>
+        inTurn((sql) => sql.script('PRAGMA wal_autocheckpoint = 1000; PRAGMA wal_checkpoint(TRUNCATE)')),
+      );
     },
     onWrite(listener) {
       listeners.add(listener);

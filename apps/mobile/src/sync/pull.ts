@@ -32,16 +32,6 @@ async function pullAccountsAhead(store: LocalStore, api: Api, first: PullReply):
 const hasChangesToPush = async (sql: Sql) =>
   (await sql.all('SELECT 1 FROM outbox WHERE rejection IS NULL LIMIT 1')).length > 0;
 
-/** Every page rewrites much the same parts of the indexes, so copying SQLite's log back after each is wasted work. */
-async function withLongLog<T>(store: LocalStore, work: () => Promise<T>): Promise<T> {
-  await store.read((sql) => sql.script('PRAGMA wal_autocheckpoint = 16000'));
-  try {
-    return await work();
-  } finally {
-    await store.read((sql) => sql.script('PRAGMA wal_autocheckpoint = 1000; PRAGMA wal_checkpoint(TRUNCATE)'));
-  }
-}
-
 async function storePages(store: LocalStore, api: Api, page: PullReply, done: number): Promise<boolean> {
   const total = done + (page.total ?? 0);
   for (let pageCount = 0; ; pageCount++) {
@@ -75,5 +65,5 @@ export async function pullNewer(store: LocalStore, api: Api): Promise<boolean> {
   }
 
   const storeAll = () => storePages(store, api, page, start.download?.done ?? 0);
-  return page.hasMore ? withLongLog(store, storeAll) : storeAll();
+  return page.hasMore ? store.inBulk(storeAll) : storeAll();
 }
