@@ -121,3 +121,14 @@ test('deleting the account needs the server, clears the device and signs out the
   await tablet.reload();
   await expect(tablet.getByText('You were signed out')).toBeVisible();
 });
+
+test('one browser has room for the bets of five users', async ({ page }) => {
+  for (let user = 1; user <= 5; user++) {
+    await signUp(page);
+    await expect(page.getByRole('heading', { name: 'Log your first bet' })).toBeVisible();
+    await row(page, 'Settings').tap();
+    await row(page, 'Sign out').tap();
+    await inDialog(page, 'Sign out').tap();
+    await expect(signInHeading(page)).toBeVisible();
+  }
+});

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { connectToDevice, eraseFromDevice } from './device-connection';
+import { keepSpareFiles } from './file-pool';
 import { openLocalStore, type LocalStore } from './local-store';
 
 let opened: { userId: string; store: Promise<LocalStore> } | null = null;
@@ -24,6 +25,10 @@ export function storeOf(userId: string): Promise<LocalStore> {
   store.catch(() => {
     if (opened?.store === store) opened = null;
   });
+  // Only the next user needs these, so a failure must not disturb this one.
+  Promise.allSettled([store])
+    .then(keepSpareFiles)
+    .catch(() => {});
   return store;
 }
 

@@ -1,0 +1,2 @@
+/** A phone's SQLite makes files as it needs them. */
+export async function keepSpareFiles(): Promise<void> {}
