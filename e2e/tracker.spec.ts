@@ -1,3 +1,5 @@
+import { priceBet } from '@mbt/domain';
+import { aBet, anAccount } from '@mbt/domain/testing';
 import {
   betRow,
   button,
@@ -16,6 +18,7 @@ import {
   swipeLeft,
   test,
 } from './support';
+import { installLedger } from './support/ledger';
 
 const EVENT = 'Leeds v Hull';
 
@@ -61,6 +64,19 @@ test('bets come newest first, and filter by status, type and account', async ({ 
   await filterBy('Type', 'Value');
   await button(page, 'Clear the filters').tap();
   await expect(rows).toHaveCount(3);
+});
+
+test('older pages load as the list is scrolled', async ({ page }) => {
+  const book = anAccount();
+  const bets = Array.from({ length: 70 }, (_, index) => priceBet(aBet(book, null, { event: `Bet ${index + 1}` })));
+  await installLedger(page, { accounts: [book], bets });
+  await openTab(page, 'Tracker');
+  await expect(betRow(page, 'Bet 70')).toBeVisible();
+  await expect(betRow(page, 'Bet 1')).toBeHidden();
+  await expect(async () => {
+    await page.getByTestId('bet-list').evaluate((list) => list.scrollBy(0, 600));
+    expect(await betRow(page, 'Bet 1').count()).toBe(1);
+  }).toPass({ intervals: [100] });
 });
 
 test('each outcome shows its profit, a side can be voided, and reopening clears that', async ({ page }) => {

@@ -99,6 +99,7 @@ export function FreeBetsScreen() {
             </GroupItem>
           )}
           onEndReached={() => lists.past.length === limit && setLimit(limit + PAGE_SIZE)}
+          onEndReachedThreshold={1}
         />
       )}
       {marking && <MarkUsedSheet freeBet={marking} onClose={() => setMarking(undefined)} />}
