@@ -91,6 +91,7 @@ test('a bet across two currencies needs its rate, and names it', async ({ page }
   });
   await expect(button(page, 'Save')).toBeDisabled();
   await field(page, 'Exchange rate, GBP per EUR').fill('0,85');
+  await createAccountIn(page, 'Lay at', { name: 'Osprey', commission: '2' });
   await expect(field(page, 'Lay stake')).toHaveValue('82.79');
   await button(page, 'Save').tap();
   await settleBet(page, 'Lens v Lille', 'Back won');

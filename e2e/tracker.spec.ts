@@ -86,6 +86,8 @@ test('each outcome shows its profit, a side can be voided, and reopening clears 
   await page.getByRole('radio', { name: 'Back won' }).tap();
   await button(page, 'This side was void: Redline').tap();
   await expectAccessible(page);
+  await button(page, 'Close').tap();
+  await button(page, 'Keep editing').tap();
   await button(page, 'Settle for −£51.14').tap();
   await expect(betRow(page, EVENT)).toContainText('Settled−£51.14');
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_CHANGES_PER_PUSH, type AuthReply, type PushReply } from '@mbt/contracts';
-import type { Entity, RecordOf } from '@mbt/domain';
+import { inBatches, type Entity, type RecordOf } from '@mbt/domain';
 import { newLogin } from './auth';
 
 export type ApiUser = Awaited<ReturnType<typeof createApiUser>>;
@@ -21,8 +21,7 @@ export async function createApiUser(baseUrl: string) {
   await signInAt('/auth/sign-up');
 
   async function push<E extends Entity>(entity: E, records: RecordOf[E][]): Promise<void> {
-    for (let start = 0; start < records.length; start += MAX_CHANGES_PER_PUSH) {
-      const batch = records.slice(start, start + MAX_CHANGES_PER_PUSH);
+    for (const batch of inBatches(records, MAX_CHANGES_PER_PUSH)) {
       const changes = batch.map((record) => ({ changeId: randomUUID(), entity, record }));
       const { results } = await call<PushReply>('/sync/push', { deviceId: 'elsewhere', changes });
       for (const result of results) if (result.status === 'rejected') throw new Error(result.reason);

@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './batches';
 export * from './bet-types';
 export type * from './bet-types/description';
 export * from './bet-types/fields';

@@ -1,7 +1,7 @@
 export const FREE_TIER = { questionsPerDay: 3, pendingBets: 50 } as const;
 export const OFFLINE_TRUST_DAYS = 7;
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 export interface Entitlement {
   premium: boolean;

@@ -1,8 +1,6 @@
-import type { Entitlement } from '@mbt/domain';
+import { DAY_MS, type Entitlement } from '@mbt/domain';
 import type { Context } from '../context';
 import type { EntitlementTables } from './tables';
-
-const DAY_MS = 86_400_000;
 
 export const daysFromNow = ({ now }: Context, days: number): number => now().getTime() + days * DAY_MS;
 

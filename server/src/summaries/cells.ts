@@ -1,5 +1,4 @@
-import { CELL_KEY, cellChanges, MEASURES, type Bet } from '@mbt/domain';
-import { inBatches } from '../db/batches';
+import { inBatches, CELL_KEY, cellChanges, MEASURES, type Bet } from '@mbt/domain';
 import type { Database } from '../db/tables';
 
 /** Moves bets between cells as the app's own cache does. A cell that empties stays, holding zeros. */

@@ -1,6 +1,5 @@
 import type { ServerCopy } from '@mbt/contracts';
-import type { Entity, RecordOf } from '@mbt/domain';
-import { inBatches } from '../db/batches';
+import { inBatches, type Entity, type RecordOf } from '@mbt/domain';
 import type { Database } from '../db/tables';
 import type { Held } from './merge';
 import type { Stamp } from './stamps';

@@ -1,7 +1,7 @@
 import { betAccountsProblem, betProblem, priceBet, type Bet, type BetEntry } from '@mbt/domain';
 import { listAccounts } from './accounts';
 import { RefusedWrite, type LocalStore } from './local-store';
-import { putChange, rebaseEdit } from './outbox';
+import { deleteRecord, putChange, rebaseEdit } from './outbox';
 import { readRecord } from './records';
 import { recall, remember } from './remembered';
 import type { Sql } from './sql';
@@ -58,12 +58,7 @@ export function saveBet(store: LocalStore, edited: BetEntry, opened: Bet | null 
   });
 }
 
-export function deleteBet(store: LocalStore, id: string): Promise<void> {
-  return store.write(async (sql) => {
-    const bet = await readRecord(sql, 'bet', id);
-    if (bet && !bet.deleted) await putChange(sql, store, 'bet', bet, true);
-  });
-}
+export const deleteBet = (store: LocalStore, id: string): Promise<void> => deleteRecord(store, 'bet', id);
 
 export async function countPending(sql: Sql): Promise<number> {
   const [row] = await sql.all<{ pending: number | null }>(

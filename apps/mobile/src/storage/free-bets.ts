@@ -11,7 +11,7 @@ import {
 } from '@mbt/domain';
 import { PAGE_SIZE } from './bet-pages';
 import { RefusedWrite, type LocalStore } from './local-store';
-import { putChange, rebaseEdit, syncColumns, type SyncStatus } from './outbox';
+import { deleteRecord, putChange, rebaseEdit, syncColumns, type SyncStatus } from './outbox';
 import { parseRecord, readRecord } from './records';
 import { placeholders, type Sql, type SqlValue } from './sql';
 
@@ -107,9 +107,4 @@ export function saveFreeBet(
 }
 
 /** A bet that links to it is left alone: rewriting the bet could undo its settlement on another device. */
-export function deleteFreeBet(store: LocalStore, id: string): Promise<void> {
-  return store.write(async (sql) => {
-    const freeBet = await readRecord(sql, 'freeBet', id);
-    if (freeBet && !freeBet.deleted) await putChange(sql, store, 'freeBet', freeBet, true);
-  });
-}
+export const deleteFreeBet = (store: LocalStore, id: string): Promise<void> => deleteRecord(store, 'freeBet', id);

@@ -1,5 +1,5 @@
 import type { Entity, RecordOf, Unstamped } from '@mbt/domain';
-import type { Surroundings } from './local-store';
+import type { LocalStore, Surroundings } from './local-store';
 import { putRecords, readRecord } from './records';
 import type { Sql } from './sql';
 
@@ -40,6 +40,13 @@ export async function putChange<E extends Entity>(
     [entity, record.id, newId(), previous?.updatedAt ?? null],
   );
   return record;
+}
+
+export function deleteRecord(store: LocalStore, entity: 'bet' | 'freeBet', id: string): Promise<void> {
+  return store.write(async (sql) => {
+    const record = await readRecord(sql, entity, id);
+    if (record && !record.deleted) await putChange(sql, store, entity, record, true);
+  });
 }
 
 /**

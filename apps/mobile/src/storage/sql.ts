@@ -1,3 +1,5 @@
+import { inBatches } from '@mbt/domain';
+
 export type SqlValue = string | number | null;
 
 /** The little that storage needs of SQLite: expo-sqlite gives it on a device, and better-sqlite3 in tests. */
@@ -14,13 +16,10 @@ export interface Connection extends Sql {
 
 export const placeholders = (values: readonly unknown[]): string => values.map(() => '?').join(', ');
 
-const ROWS_PER_STATEMENT = 500;
-
 /** Inserts rows that share their keys, in batches. `onConflict` finishes the statement. */
 export async function insertRows(sql: Sql, table: string, rows: readonly object[], onConflict: string): Promise<void> {
   const columns = Object.keys(rows[0] ?? {});
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    const batch = rows.slice(start, start + ROWS_PER_STATEMENT);
+  for (const batch of inBatches(rows)) {
     const values = batch.map(() => `(${placeholders(columns)})`).join(', ');
     const params = batch.flatMap((row): SqlValue[] => Object.values(row));
     await sql.run(`INSERT INTO ${table} (${columns.join(', ')}) VALUES ${values} ON CONFLICT ${onConflict}`, params);

@@ -31,7 +31,7 @@ export { confirm } from './overlays/confirm';
 export { OptionSheet } from './overlays/option-sheet';
 export { Sheet } from './overlays/sheet';
 export { toast } from './overlays/toast';
-export { useLeaveGuard } from './overlays/use-leave-guard';
+export { confirmDiscard, useLeaveGuard } from './overlays/use-leave-guard';
 export { BrandField, BrandScreen } from './screens/brand-field';
 export { CrashScreen, onScreenCrash } from './screens/crash-screen';
 export { goBack } from './screens/go-back';

@@ -11,7 +11,8 @@ type Props = {
   /** Without one, any account will do. */
   kind?: AccountKind;
   value: string | null;
-  onChange: (accountId: string) => void;
+  /** `created` is an account made just now, which the form's own list does not hold yet. */
+  onChange: (accountId: string, created?: Account) => void;
   error?: string | null;
   /** A first choice that is no account, such as "No lay". */
   none?: Option;
@@ -50,7 +51,7 @@ export function AccountPicker({ kind, none, commission, ...field }: Props) {
           start={{ kind, commission }}
           onCreated={(account) => {
             setCreating(false);
-            field.onChange(account.id);
+            field.onChange(account.id, account);
           }}
         />
       </Sheet>

@@ -7,7 +7,7 @@ import { Chip, ChipRow, OptionSheet, type Option } from '@/ui';
 import { STATUS_NAMES } from './bet-wording';
 
 const ALL = 'all';
-const STATUS_OPTIONS = BET_STATUSES.map((status) => ({ value: status, label: STATUS_NAMES[status] }));
+export const STATUS_OPTIONS = BET_STATUSES.map((status) => ({ value: status, label: STATUS_NAMES[status] }));
 
 type ChipProps<T extends string> = {
   name: string;

@@ -1,13 +1,13 @@
 import { startOf, type Bet } from '@mbt/domain';
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo, useState, type ComponentProps, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
-import { useAccounts, useLocalStore } from '@/features/shared/stored';
-import { useToday } from '@/features/shared/use-today';
-import { readBetPage, type BetFilter, type Cursor, type ListedBet } from '@/storage/bet-pages';
+import { useAccounts } from '@/features/shared/stored';
+import { useToday } from '@/features/shared/clock';
+import type { BetFilter, ListedBet } from '@/storage/bet-pages';
 import { dateLabel, EmptyState, SectionTitle, spacing } from '@/ui';
 import { BetRow, ownProfit, type BetFigure } from './bet-row';
 import { SettleSheet } from './settle/settle-sheet';
+import { useBetPages } from './use-bet-pages';
 
 type Props = {
   filter: BetFilter;
@@ -22,22 +22,10 @@ type Props = {
 // A browser lays out every drawn row again when the list comes back into view. A phone needs more in hand for a fling.
 const SCREENS_DRAWN = Platform.OS === 'web' ? 3 : 7;
 
-function useBetPages(filter: BetFilter) {
-  const store = useLocalStore();
-  return useInfiniteQuery({
-    queryKey: ['betPages', filter],
-    queryFn: ({ pageParam }) => store.read((sql) => readBetPage(sql, filter, pageParam)),
-    initialPageParam: null as Cursor | null,
-    getNextPageParam: (page) => page.next,
-    placeholderData: keepPreviousData,
-  });
-}
-
 /** Bets newest first under their days, a page at a time as the list is scrolled. Tapping one opens it to settle. */
 export function BetList({ filter, header, empty, bottomSpace, figure = ownProfit }: Props) {
   const { accountById } = useAccounts();
-  const { data, fetchNextPage, hasNextPage, isFetching } = useBetPages(filter);
-  const bets = useMemo(() => data?.pages.flatMap((page) => page.bets), [data]);
+  const { bets, loadMore } = useBetPages(filter);
   const today = useToday();
   const [opened, setOpened] = useState<ListedBet | null>(null);
 
@@ -73,7 +61,7 @@ export function BetList({ filter, header, empty, bottomSpace, figure = ownProfit
         renderItem={renderItem}
         initialNumToRender={12}
         windowSize={SCREENS_DRAWN}
-        onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}
+        onEndReached={loadMore}
         onEndReachedThreshold={1}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}

@@ -1,4 +1,4 @@
-import { BET_TYPES, isBetType, numberText, slotsOf, type BetType } from '@mbt/domain';
+import { BET_TYPES, isBetType, isCurrencyCode, numberText, slotsOf, type BetType } from '@mbt/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { draftEditor } from '@/features/bets/draft/draft-editor';
@@ -25,7 +25,9 @@ function Calculator({ type, params }: { type: BetType; params: RouteParams }) {
     }),
   );
   const placing = { laid, converts: false, backedAtExchange: !laid };
-  const editor = draftEditor({ draft, change, placing, currencies: { back: homeCurrency, lay: homeCurrency } });
+  const currency =
+    typeof params.currency === 'string' && isCurrencyCode(params.currency) ? params.currency : homeCurrency;
+  const editor = draftEditor({ draft, change, placing, currencies: { back: currency, lay: currency } });
   const saveAsBet = () => router.push({ pathname: '/bet/new', params: draftParams(draft) });
   return (
     <>

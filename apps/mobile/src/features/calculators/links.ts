@@ -1,5 +1,9 @@
-import type { Draft } from '@mbt/domain';
+import type { Calculation } from '@mbt/domain';
 import type { Href } from 'expo-router';
 import { draftParams } from '@/features/bets/draft/draft-params';
 
-export const calculatorHref = (draft: Draft): Href => ({ pathname: '/calculator/[type]', params: draftParams(draft) });
+/** The assistant writes its numbers with a point on every device. */
+export const calculatorHref = (calculation: Calculation): Href => ({
+  pathname: '/calculator/[type]',
+  params: { ...draftParams(calculation, '.'), currency: calculation.currency },
+});

@@ -2,6 +2,7 @@ import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query
 import { useLocalStore } from '@/features/shared/stored';
 import { useSyncHealth } from '@/features/sync/sync-health';
 import { api } from '@/services/api';
+import { useSession } from '@/services/session';
 import type { LocalStore } from '@/storage/local-store';
 import type { Sql } from '@/storage/sql';
 import { readTotals, type ReadTotals } from '@/storage/summary';
@@ -21,11 +22,12 @@ const turnByTurn = (store: LocalStore): Sql => ({
 /** Figures asked for at one checkpoint are not shown at another, where they might lack a bet just pushed. */
 function useServerTotals<T>(key: QueryKey, report: Report<T>, checkpoint: string | null): T | undefined {
   const store = useLocalStore();
+  const userId = useSession((session) => session.user?.id ?? '');
   const { data } = useQuery({
     queryKey: ['serverTotals', checkpoint, ...key],
     queryFn: async () => ({
       checkpoint,
-      totals: await report(serverTotals(api), turnByTurn(store)),
+      totals: await report(serverTotals(api.forUser(userId)), turnByTurn(store)),
     }),
     enabled: checkpoint !== null,
     placeholderData: keepPreviousData,

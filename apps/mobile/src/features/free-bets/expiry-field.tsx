@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@mbt/domain';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { useState } from 'react';
+import { useMinute } from '@/features/shared/clock';
 import { useLocalStore } from '@/features/shared/stored';
 import { DateTimeField, Segmented } from '@/ui';
 
@@ -14,6 +15,7 @@ type Props = { value: Date | null; error: string | null; onChange: (expiry: Date
 
 export function ExpiryField({ value, error, onChange }: Props) {
   const store = useLocalStore();
+  const minute = useMinute();
   const [presetHours, setPresetHours] = useState('');
   return (
     <>
@@ -21,7 +23,7 @@ export function ExpiryField({ value, error, onChange }: Props) {
         label="Expires"
         value={value}
         error={error}
-        hint={value && value <= store.now() ? 'This time has passed.' : undefined}
+        hint={value && value.getTime() <= minute ? 'This time has passed.' : undefined}
         onChange={(expiry) => {
           setPresetHours('');
           onChange(expiry);

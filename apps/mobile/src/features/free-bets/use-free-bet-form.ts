@@ -22,6 +22,7 @@ export type FreeBetForm = ReturnType<typeof useFreeBetForm>;
 export function useFreeBetForm(stored: FreeBet | null) {
   const store = useLocalStore();
   const [edits, setEdits] = useState<Partial<Draft>>({});
+  const [newId] = useState(() => store.newId());
   const [submitted, setSubmitted] = useState(false);
   const { save, saving, failure } = useSaving();
   const draft = { ...draftOf(stored), ...edits };
@@ -36,11 +37,7 @@ export function useFreeBetForm(stored: FreeBet | null) {
     setSubmitted(true);
     if (!accountId || !value || !expiresAt || expiryProblem) return;
     void save(async () => {
-      await saveFreeBet(
-        store,
-        { id: stored?.id ?? store.newId(), accountId, value: value.toFixed(), expiresAt },
-        stored,
-      );
+      await saveFreeBet(store, { id: stored?.id ?? newId, accountId, value: value.toFixed(), expiresAt }, stored);
       toast.saved('Free bet saved');
       leave();
       if (!stored) askForPermissionOnce(store).catch(reportCrash);

@@ -1,7 +1,7 @@
 import { OFFLINE_TRUST_DAYS } from '@mbt/domain';
 import { Button, Card, goBack, Group, Row, StackScreen, Tile, Txt } from '@/ui';
 import { PREMIUM_FEATURES } from './features';
-import { premiumStatus } from './premium-status';
+import { usePremiumStatus } from './premium-status';
 import { PurchaseControls } from './purchase-controls';
 import { useBilling } from './use-billing';
 import { usePremium } from './use-premium';
@@ -15,6 +15,7 @@ const INVITATION = {
 export function PaywallScreen({ feature }: { feature?: string }) {
   const billing = useBilling();
   const premium = usePremium();
+  const status = usePremiumStatus();
   const { locked, reason } = FEATURES.find(([id]) => id === feature)?.[1] ?? INVITATION;
   return (
     <StackScreen
@@ -26,7 +27,7 @@ export function PaywallScreen({ feature }: { feature?: string }) {
           {premium ? 'You have Premium' : locked}
         </Txt>
         <Txt variant="secondary" tone="secondary">
-          {premium ? premiumStatus(billing.currentEntitlement()) : reason}
+          {premium ? status : reason}
         </Txt>
       </Card>
       <Group>

@@ -1,15 +1,13 @@
-import { useStore } from 'zustand';
-import { profile } from '@/services/profile';
 import { Row, Tile } from '@/ui';
-import { premiumStatus } from './premium-status';
+import { usePremiumStatus } from './premium-status';
 import { openPaywall, usePremium } from './use-premium';
 
 export function PremiumRow() {
-  const entitlement = useStore(profile.store, ({ allowance }) => allowance?.entitlement);
+  const status = usePremiumStatus();
   return (
     <Row
       title="Premium"
-      subtitle={usePremium() ? premiumStatus(entitlement) : 'You are on the free plan'}
+      subtitle={usePremium() ? status : 'You are on the free plan'}
       leading={<Tile icon="star-outline" />}
       chevron
       onPress={() => openPaywall()}

@@ -1,5 +1,8 @@
-import type { Entitlement } from '@mbt/domain';
 import { format } from 'date-fns/format';
+import { useStore } from 'zustand';
+import { profile } from '@/services/profile';
 
-export const premiumStatus = (entitlement: Entitlement | null | undefined): string =>
-  entitlement?.expiresAt ? `Active until ${format(entitlement.expiresAt, 'd MMM yyyy')}` : 'Active';
+export function usePremiumStatus(): string {
+  const expiresAt = useStore(profile.store, ({ allowance }) => allowance?.entitlement.expiresAt);
+  return expiresAt ? `Active until ${format(expiresAt, 'd MMM yyyy')}` : 'Active';
+}

@@ -1,13 +1,13 @@
 import { holdsPremium } from '@mbt/domain';
 import { router } from 'expo-router';
 import { useSyncExternalStore } from 'react';
-import { onForeground } from '@/services/connection';
+import { watchClock } from '@/features/shared/clock';
 import { profile } from '@/services/profile';
 import type { PremiumFeature } from './features';
 
-/** For values that follow the clock as well as the profile, and so may change while the app is put away. */
+/** For values that follow the clock as well as the profile. */
 export function watchAllowance(listener: () => void): () => void {
-  const subscriptions = [profile.store.subscribe(listener), onForeground(listener)];
+  const subscriptions = [profile.store.subscribe(listener), watchClock(listener)];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }
 

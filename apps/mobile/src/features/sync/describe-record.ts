@@ -12,6 +12,8 @@ import {
   type NumberKind,
   type RecordOf,
 } from '@mbt/domain';
+import { KIND_NAMES } from '@/features/accounts/account-fields';
+import { METHODS } from '@/features/bets/draft/legs-editor';
 import { decimalMark, money, signedMoney } from '@/features/shared/format';
 import { dateLabel } from '@/ui';
 
@@ -60,7 +62,7 @@ function describeBet(bet: Bet, accountById: AccountById): Description {
     'Back account': accountById(bet.backAccountId)?.name ?? 'A deleted account',
     'Lay account': bet.layAccountId && (accountById(bet.layAccountId)?.name ?? 'A deleted account'),
     ...figuresOf(bet),
-    Method: bet.method && { level: 'Level', runningReturn: 'Running return' }[bet.method],
+    Method: bet.method && (METHODS.find(({ value }) => value === bet.method)?.label ?? null),
     'Expected profit': signed(bet.expectedProfit, bet.backCurrency),
     'Free bet': bet.freeBetId && 'Linked',
     Notes: bet.notes || null,
@@ -81,7 +83,7 @@ function describeFreeBet(freeBet: FreeBet, accountById: AccountById): Descriptio
 function describeAccount(account: Account): Description {
   const facts = {
     Name: account.name,
-    Kind: account.kind === 'exchange' ? 'Exchange' : 'Bookmaker',
+    Kind: KIND_NAMES[account.kind],
     Currency: account.currency,
     Commission: figureText('commission', account.defaultCommission, null),
     Archived: account.archived ? 'Yes' : 'No',

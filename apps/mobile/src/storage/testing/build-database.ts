@@ -1,4 +1,4 @@
-import type { Account, Bet, FreeBet, Unstamped } from '@mbt/domain';
+import { inBatches, type Account, type Bet, type FreeBet, type Unstamped } from '@mbt/domain';
 import { putChange } from '../outbox';
 import { putRecords } from '../records';
 import { openNodeStore } from './node-store';
@@ -24,8 +24,7 @@ export async function buildDatabase(
     for (const bet of queued) await putChange(sql, store, 'bet', bet);
     await putRecords(sql, 'freeBet', freeBets);
     const stamped = bets.map((bet) => ({ ...bet, updatedAt: bet.createdAt, deleted: false }));
-    for (let start = 0; start < bets.length; start += BATCH)
-      await putRecords(sql, 'bet', stamped.slice(start, start + BATCH));
+    for (const batch of inBatches(stamped, BATCH)) await putRecords(sql, 'bet', batch);
   });
   await store.close();
 }

@@ -9,8 +9,6 @@ export type DateTimeFieldProps = FieldProps & {
   value: Date | null | undefined;
   onChange: (value: Date) => void;
   placeholder?: string;
-  minimumDate?: Date;
-  maximumDate?: Date;
 };
 
 const nearDays: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };

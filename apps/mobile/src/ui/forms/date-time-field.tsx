@@ -14,8 +14,6 @@ export function DateTimeField({
   value,
   onChange,
   placeholder = 'Choose',
-  minimumDate,
-  maximumDate,
   ...field
 }: DateTimeFieldProps) {
   const colors = useColors();
@@ -23,12 +21,10 @@ export function DateTimeField({
   const [draft, setDraft] = useState<Date>();
   const box = useFieldBox(Boolean(draft), field.error);
   const text = value ? dateLabel(value, mode) : placeholder;
-  const limits = { minimumDate, maximumDate };
 
   // Android has no picker for both, so it asks for the day and then the time.
   const askAndroid = (start: Date) =>
     DateTimePickerAndroid.open({
-      ...limits,
       mode: 'date',
       value: start,
       onValueChange(_event, day) {
@@ -62,7 +58,6 @@ export function DateTimeField({
       {draft && (
         <Sheet open title={field.label} onClose={() => setDraft(undefined)}>
           <DateTimePicker
-            {...limits}
             mode={mode}
             display="inline"
             value={draft}

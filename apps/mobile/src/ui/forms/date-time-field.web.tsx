@@ -19,8 +19,6 @@ export function DateTimeField({
   value,
   onChange,
   placeholder = 'Choose',
-  minimumDate,
-  maximumDate,
   ...field
 }: DateTimeFieldProps) {
   const colors = useColors();
@@ -44,8 +42,7 @@ export function DateTimeField({
           data-testid={field.testID}
           type={type}
           value={typed ?? toText(value) ?? ''}
-          min={toText(minimumDate)}
-          max={toText(maximumDate ?? LAST_DATE)}
+          max={toText(LAST_DATE)}
           onChange={({ target }) => {
             const date = parseISO(target.value);
             const complete = date.getFullYear() >= 1000;

@@ -5,7 +5,7 @@ import { goBack } from '../screens/go-back';
 import { guardBrowserExits } from './browser-exits';
 import { confirm } from './confirm';
 
-const confirmDiscard = () =>
+export const confirmDiscard = () =>
   confirm({
     title: 'Discard your changes?',
     message: 'What you typed here has not been saved.',

@@ -15,12 +15,12 @@ export type RouteParams = Record<string, string | string[] | undefined>;
 const EVERY_FIELD = { laid: true, converts: false, backedAtExchange: false };
 
 /** Links write numbers with a decimal point, so that one means the same on any device. Swapping twice undoes it. */
-const swapMarks = (text: string) =>
-  decimalMark === '.' ? text : text.replace(/[.,]/g, (mark) => (mark === '.' ? ',' : '.'));
+const swapMarks = (text: string, typedWith = decimalMark) =>
+  typedWith === '.' ? text : text.replace(/[.,]/g, (mark) => (mark === '.' ? ',' : '.'));
 
 /** A draft as a link's query: each field's text by its path. */
-export function draftParams({ type, texts, method, legs }: Draft): Record<string, string> {
-  const typed = Object.entries(texts).flatMap(([path, text]) => (text ? [[path, swapMarks(text)]] : []));
+export function draftParams({ type, texts, method, legs }: Draft, mark = decimalMark): Record<string, string> {
+  const typed = Object.entries(texts).flatMap(([path, text]) => (text ? [[path, swapMarks(text, mark)]] : []));
   return { type, ...Object.fromEntries(typed), ...(BET_TYPES[type].hasLegs && { method, legs: legs.join() }) };
 }
 

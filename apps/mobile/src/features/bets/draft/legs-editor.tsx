@@ -4,7 +4,7 @@ import { Button, Card, FieldRow, IconButton, layout, Segmented, Txt, type Option
 import type { DraftEditor } from './draft-editor';
 import { DraftField } from './draft-field';
 
-const METHODS: Option<LayMethod>[] = [
+export const METHODS: Option<LayMethod>[] = [
   { value: 'level', label: 'Level', description: 'The same profit whatever happens.' },
   {
     value: 'runningReturn',

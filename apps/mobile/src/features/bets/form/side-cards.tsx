@@ -40,9 +40,9 @@ function SideFields({ form, side }: { form: BetForm; side: Side }) {
 function useChooseAccount(form: BetForm, key: 'backAccountId' | 'layAccountId') {
   const { values, change, editing, exchange, exchangeCommission } = form;
   const { accountById } = useAccounts();
-  return (id: string) => {
+  return (id: string, chosen = accountById(id)) => {
     if (id === values[key]) return;
-    const samePair = accountById(id)?.currency === accountById(values[key])?.currency;
+    const samePair = chosen?.currency === accountById(values[key])?.currency;
     const usualCommission =
       editing && values[key] === exchange?.id && values.draft.texts.commission === exchangeCommission;
     const draft = usualCommission ? withText(values.draft, 'commission', undefined) : values.draft;

@@ -1,6 +1,6 @@
 import { BET_TYPES, reopen, type Bet, type BetEntry } from '@mbt/domain';
 import { router } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { askIfFreeBetReturned } from '@/features/free-bets/ask-if-returned';
 import { signedMoney } from '@/features/shared/format';
@@ -9,7 +9,7 @@ import { TapShield } from '@/features/shared/tap-shield';
 import { useSaving } from '@/features/shared/use-saving';
 import { readBet, type ListedBet } from '@/storage/bet-pages';
 import { saveBet } from '@/storage/bets';
-import { Button, haptics, Notice, Sheet, spacing, toast, Txt } from '@/ui';
+import { Button, confirmDiscard, haptics, Notice, Sheet, spacing, toast, Txt } from '@/ui';
 import { askToDelete, editBet } from '../bet-actions';
 import { stakesText } from '../bet-wording';
 import { CurrentLeg } from './current-leg';
@@ -24,12 +24,15 @@ function confirmLabel(bet: Bet, { chosen, profit }: Settling): string {
   return profit ? `${verb} for ${signedMoney(profit, bet.backCurrency)}` : verb;
 }
 
-function SettleForm({ bet, onClose }: { bet: Bet; onClose: () => void }) {
+type FormProps = { bet: Bet; onClose: () => void; onEdit: () => void; onTyped: (typed: boolean) => void };
+
+function SettleForm({ bet, onClose, onEdit, onTyped }: FormProps) {
   const store = useLocalStore();
   const settling = useSettling(bet);
   const { save, failure } = useSaving();
   // Once saved, this form shows an old version until the new one is read.
   const replaced = useRef(false);
+  useEffect(() => onTyped(settling.typed), [settling.typed, onTyped]);
 
   const write = (entry: BetEntry | null) =>
     save(async () => {
@@ -47,10 +50,6 @@ function SettleForm({ bet, onClose }: { bet: Bet; onClose: () => void }) {
       );
       onClose();
     });
-  const edit = () => {
-    onClose();
-    editBet(bet);
-  };
 
   return (
     <>
@@ -63,7 +62,7 @@ function SettleForm({ bet, onClose }: { bet: Bet; onClose: () => void }) {
         {bet.status !== 'pending' && (
           <Button variant="link" small icon="refresh" label="Reopen" onPress={() => write(reopen(bet))} />
         )}
-        <Button variant="link" small icon="create-outline" label="Edit" onPress={edit} />
+        <Button variant="link" small icon="create-outline" label="Edit" onPress={onEdit} />
         <Button variant="link" small icon="trash-outline" label="Delete" onPress={() => askToDelete(store, bet)} />
       </View>
     </>
@@ -77,14 +76,16 @@ export function SettleSheet({ opened, onClose }: { opened: ListedBet; onClose: (
     if (stored === null) onClose();
   }, [stored, onClose]);
   const { bet, syncState, rejection } = stored ?? opened;
-  const resolve = () => {
+  const [typed, setTyped] = useState(false);
+  async function leave(then?: () => void) {
+    if (typed && !(await confirmDiscard())) return;
     onClose();
-    router.push('/conflicts');
-  };
+    then?.();
+  }
   return (
     <Sheet
       open
-      onClose={onClose}
+      onClose={() => leave()}
       title={bet.event}
       subtitle={[bet.market, stakesText(bet)].filter(Boolean).join(' · ')}
     >
@@ -92,7 +93,7 @@ export function SettleSheet({ opened, onClose }: { opened: ListedBet; onClose: (
         <Notice
           kind="warning"
           text="This bet was changed on two devices."
-          action={{ label: 'Compare the versions', onPress: resolve }}
+          action={{ label: 'Compare the versions', onPress: () => leave(() => router.push('/conflicts')) }}
         />
       )}
       {rejection && (
@@ -103,7 +104,13 @@ export function SettleSheet({ opened, onClose }: { opened: ListedBet; onClose: (
           {bet.notes}
         </Txt>
       )}
-      <SettleForm key={bet.updatedAt} bet={bet} onClose={onClose} />
+      <SettleForm
+        key={bet.updatedAt}
+        bet={bet}
+        onClose={onClose}
+        onEdit={() => leave(() => editBet(bet))}
+        onTyped={setTyped}
+      />
       <TapShield after={bet.updatedAt} />
     </Sheet>
   );

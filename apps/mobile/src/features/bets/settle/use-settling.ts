@@ -1,6 +1,5 @@
 import {
   draftOf,
-  localDay,
   nextSteps,
   numberText,
   readNumber,
@@ -13,6 +12,7 @@ import {
   type Step,
 } from '@mbt/domain';
 import { useState } from 'react';
+import { useToday } from '@/features/shared/clock';
 import { decimalMark } from '@/features/shared/format';
 import { draftEditor } from '../draft/draft-editor';
 
@@ -41,15 +41,14 @@ export function useSettling(bet: Bet) {
     },
   });
 
-  const settledDay = bet.settledDay ?? localDay(new Date());
+  const today = useToday();
+  const settledDay = bet.settledDay ?? today;
   const asTyped =
     legEdited && editor.terms ? { ...pending, legs: editor.terms.legs, totalOdds: editor.terms.totalOdds } : pending;
   const steps = nextSteps(asTyped, settledDay);
   const [chosenKey, setChosenKey] = useState(() => stepTaken(steps, bet)?.key);
-  const [texts, setTexts] = useState<OverrideTexts>({
-    back: overrideText(bet.backOverride),
-    lay: overrideText(bet.layOverride),
-  });
+  const stored = { back: overrideText(bet.backOverride), lay: overrideText(bet.layOverride) };
+  const [texts, setTexts] = useState<OverrideTexts>(stored);
   const chosen = steps.find(({ key }) => key === chosenKey);
 
   const read = (side: Side) => (texts[side] === undefined ? null : readNumber('amount', texts[side], decimalMark));
@@ -74,6 +73,9 @@ export function useSettling(bet: Bet) {
       if (step !== chosen) setTexts({});
       setChosenKey(step.key);
     },
+    /** Closing the sheet now would lose something that the user typed. */
+    typed:
+      legEdited || (['back', 'lay'] as const).some((side) => texts[side] !== undefined && texts[side] !== stored[side]),
     texts,
     overrides,
     setOverride: (side: Side, text: string | undefined) => setTexts((current) => ({ ...current, [side]: text })),

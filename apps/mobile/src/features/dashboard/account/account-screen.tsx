@@ -2,6 +2,7 @@ import { amountsOf, profitFigure, type Account, type Bet, type BetStatus } from 
 import { router } from 'expo-router';
 import { memo, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { STATUS_OPTIONS } from '@/features/bets/bet-filter-chips';
 import { BetList } from '@/features/bets/bet-list';
 import { ownProfit } from '@/features/bets/bet-row';
 import { HeldFreeBets } from '@/features/free-bets/held-free-bets';
@@ -21,12 +22,7 @@ import { BookmakerReport } from './bookmaker-report';
 import { ExchangeReport } from './exchange-report';
 import { readAccountReport } from './read-account';
 
-const STATUSES: Option<BetStatus | 'all'>[] = [
-  { value: 'all', label: 'All' },
-  { value: 'pending', label: 'Pending' },
-  { value: 'settled', label: 'Settled' },
-  { value: 'void', label: 'Void' },
-];
+const STATUSES: Option<BetStatus | 'all'>[] = [{ value: 'all', label: 'All' }, ...STATUS_OPTIONS];
 
 function Figures({ account, report }: AccountProps) {
   const purse = usePurse(account.currency);

@@ -11,7 +11,7 @@ import {
 import { useMemo } from 'react';
 import { create } from 'zustand';
 import { useSession } from '@/services/session';
-import { useToday } from '@/features/shared/use-today';
+import { useToday } from '@/features/shared/clock';
 
 export interface ProfitChoices {
   dates: RangePreset | Required<DayRange>;
